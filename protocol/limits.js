@@ -1,0 +1,25 @@
+export const FORMAT_VERSION = 1;
+
+export const MAX_TEXT_LENGTH = 20_000;
+export const MAX_LABEL_LENGTH = 60;
+export const MAX_CIPHERTEXT_BYTES = 65_536;
+export const MAX_BODY_BYTES = 96 * 1024;
+
+export const MIN_VIEWS = 1;
+export const MAX_VIEWS = 100;
+
+export const MIN_EXPIRY_SEC = 5 * 60;
+export const MAX_EXPIRY_SEC = 30 * 24 * 60 * 60;
+export const MIN_OPEN_DELAY_SEC = 60;
+export const AUTO_HIDE_SECONDS = [10, 30, 60, 300];
+
+export const MIN_THRESHOLD = 2;
+export const MAX_SHARES = 10;
+
+export const MIN_COMPARTMENTS = 2;
+export const SLOT_COUNT = 4;
+export const SLOT_BYTES = 8192;
+export const FOUR_SLOT_BYTES = SLOT_COUNT * SLOT_BYTES;
+export const LOCK_BYTES = 160;
+
+export const REQUEST_TIMEOUT_MS = 15_000;
