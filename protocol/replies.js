@@ -1,0 +1,36 @@
+// What the server may answer. Anything else is some other machine's reply, such as a proxy's error page.
+import { array, boolean, int, literal, nullable, object, optional, regex, string, union } from 'zod/mini';
+
+const base64Url = (length) => string().check(regex(new RegExp(`^[\\w-]{${length}}$`)));
+const time = string().check(regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|\+00:00)$/));
+const views = { views: int(), maxViews: int() };
+
+export const refusalReply = object({ error: string(), message: optional(string()) });
+
+export const metaReply = object({
+    ...views,
+    formatVersion: int(),
+    expiresAt: time,
+    openImmediately: boolean(),
+    receipt: boolean(),
+    autoHideSec: nullable(int()),
+    keyHash: base64Url(43),
+    lock: nullable(base64Url(214)),
+});
+
+export const ciphertextReply = object({ ...views, ciphertext: string() });
+
+export const createdReply = /* @__PURE__ */ (() =>
+    object({ id: base64Url(22), expiresAt: time, openAt: nullable(time) }))();
+
+export const statusReply = /* @__PURE__ */ (() =>
+    object({
+        ...views,
+        status: union([literal('scheduled'), literal('active'), literal('burned')]),
+        expiresAt: time,
+        openAt: nullable(time),
+        readAt: nullable(time),
+    }))();
+
+export const healthReply = /* @__PURE__ */ (() =>
+    object({ ok: literal(true), formatVersions: array(int()) }))();
