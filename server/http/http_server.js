@@ -1,0 +1,94 @@
+import fastifyCors from '@fastify/cors';
+import Fastify from 'fastify';
+
+import { MAX_BODY_BYTES } from '../../protocol/limits.js';
+import { logFailure } from '../log.js';
+import { createApiRoutes } from '../notes/api_routes.js';
+import { invalid, NO_SUCH_ROUTE, TOO_LARGE, UNAVAILABLE } from '../notes/replies.js';
+import { pages } from './pages.js';
+import { limitRate } from './rate_limit.js';
+import { routableUrl } from './routable_url.js';
+import { toWireReply } from './wire_reply.js';
+
+const TIMEOUTS = {
+    // Twice what a client waits, which leaves room for a large note over Tor.
+    requestMs: 30_000,
+    // Longer than nginx keeps an idle connection, so that it never writes to one that is being closed.
+    idleMs: 72_000,
+    shutdownMs: 10_000,
+};
+
+const CORS = {
+    origin: '*',
+    methods: 'GET, POST, DELETE',
+    allowedHeaders: 'Content-Type, Manage-Token, Note-Proof',
+    exposedHeaders: 'Date, Retry-After',
+    maxAge: 86_400,
+    strictPreflight: false,
+};
+
+function refusalFor(error) {
+    if (error.statusCode === 413) return TOO_LARGE;
+    if (error.statusCode >= 400 && error.statusCode < 500) return invalid('request', 'malformed');
+    logFailure('A request', error);
+    return UNAVAILABLE;
+}
+
+export function createHttpServer({ settings, store, clock, distFolder, timeouts }) {
+    const { requestMs, idleMs, shutdownMs } = { ...TIMEOUTS, ...timeouts };
+    let isClosing = false;
+
+    function send(response, reply) {
+        const { status, headers, body } = toWireReply(reply, clock.now());
+        // A connection that is kept alive would hold up the shutdown.
+        if (isClosing) headers.connection = 'close';
+        response.code(status).headers(headers).send(body);
+    }
+    const sendError = (error, request, response) => send(response, refusalFor(error));
+
+    // Fastify's logger stays off: a URL holds a note's ID, and sometimes its key.
+    const http = Fastify({
+        bodyLimit: MAX_BODY_BYTES,
+        trustProxy: settings.trustProxy,
+        requestTimeout: requestMs,
+        connectionTimeout: idleMs,
+        keepAliveTimeout: idleMs,
+        http: { requestTimeout: requestMs, connectionsCheckingInterval: Math.ceil(requestMs / 10) },
+        // An automatic HEAD route would run the GET handler, and spend a view.
+        exposeHeadRoutes: false,
+        return503OnClosing: false,
+        rewriteUrl: (request) => routableUrl(request.url),
+        frameworkErrors: sendError,
+    });
+
+    http.removeAllContentTypeParsers();
+    for (const type of ['application/json', '*']) {
+        http.addContentTypeParser(type, { parseAs: 'buffer' }, (request, bytes, done) =>
+            done(null, bytes.toString()),
+        );
+    }
+    http.setErrorHandler(sendError);
+    http.setNotFoundHandler((request, response) => send(response, NO_SUCH_ROUTE));
+    http.addHook('preClose', async () => {
+        isClosing = true;
+        setTimeout(() => http.server.closeAllConnections(), shutdownMs).unref();
+    });
+
+    http.register(fastifyCors, CORS);
+    http.register(pages, { distFolder, clock });
+    http.register(async (api) => {
+        if (settings.rateLimit > 0) await limitRate(api, settings.rateLimit, send);
+        for (const { methods, path, handle } of createApiRoutes(store, clock)) {
+            api.route({
+                method: methods,
+                url: path,
+                handler(request, response) {
+                    Promise.resolve(handle(request))
+                        .catch(refusalFor)
+                        .then((reply) => send(response, reply));
+                },
+            });
+        }
+    });
+    return http;
+}

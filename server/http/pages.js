@@ -1,0 +1,68 @@
+import { readFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+import fastifyStatic from '@fastify/static';
+
+import { VIEWER_PATH } from './routable_url.js';
+import { httpDate } from './wire_reply.js';
+
+const METHODS = ['GET', 'HEAD'];
+const NOT_BUILT = 'The pages have not been built. Run "npm run build" on the server, then reload.\n';
+const POLICY_TAG = /<meta\s+http-equiv="Content-Security-Policy"\s+content="([^"]+?)[\s;]*"/i;
+
+const PRIVACY_HEADERS = {
+    'referrer-policy': 'no-referrer',
+    'x-frame-options': 'DENY',
+    'x-robots-tag': 'noindex, nofollow, noarchive',
+    'x-content-type-options': 'nosniff',
+    'cross-origin-opener-policy': 'same-origin',
+};
+
+/** The page's own policy, plus the one directive that a meta tag cannot carry. Null if it is not built. */
+async function readPolicy(file) {
+    const policy = POLICY_TAG.exec(await readFile(file, 'utf8').catch(() => ''))?.[1];
+    return policy ? `${policy.replace(/&#39;|&#x27;/g, "'")}; frame-ancestors 'none'` : null;
+}
+
+/** The viewer at /n/…, and the web app at /. */
+export async function pages(http, { distFolder, clock }) {
+    const viewerFolder = resolve(distFolder);
+    const appFolder = join(viewerFolder, 'web');
+
+    await http.register(fastifyStatic, {
+        root: appFolder,
+        serve: false,
+        suppressWarning: true,
+        preCompressed: true,
+        index: false,
+        dotfiles: 'ignore',
+        acceptRanges: false,
+        cacheControl: false,
+        etag: false,
+        lastModified: false,
+    });
+    http.addHook('onRequest', async (request, response) => {
+        response.headers({ ...PRIVACY_HEADERS, date: httpDate(clock.now()), vary: 'accept-encoding' });
+    });
+
+    // no-store also keeps a page that shows a note out of the browser's back-and-forward cache.
+    const page = (folder, name) => async (request, response) => {
+        const policy = await readPolicy(join(folder, name));
+        response.header('cache-control', 'no-store');
+        if (!policy) return response.code(503).send(NOT_BUILT);
+        return response.header('content-security-policy', policy).sendFile(name, folder);
+    };
+
+    // Every asset but the icon has its content's hash in its name.
+    function asset(request, response) {
+        const name = request.params['*'];
+        const lifetime = name === 'favicon.ico' ? 'max-age=86400' : 'max-age=31536000, immutable';
+        response.header('cache-control', lifetime).sendFile(`/${name}`, appFolder);
+    }
+
+    const appPage = page(appFolder, 'index.html');
+    http.route({ method: METHODS, url: VIEWER_PATH, handler: page(viewerFolder, 'viewer.html') });
+    http.route({ method: METHODS, url: '/', handler: appPage });
+    http.route({ method: METHODS, url: '/index.html', handler: appPage });
+    http.route({ method: METHODS, url: '/*', handler: asset });
+}

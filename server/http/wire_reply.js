@@ -1,0 +1,22 @@
+let datedSecond;
+let dateText;
+
+export function httpDate(now) {
+    const second = Math.floor(now / 1000);
+    if (second !== datedSecond) {
+        datedSecond = second;
+        dateText = new Date(now).toUTCString();
+    }
+    return dateText;
+}
+
+/** Turns a reply of the API into headers and text. Clients take the time from `date`. */
+export function toWireReply(reply, now) {
+    const headers = { date: httpDate(now), 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+    if (reply.body) headers['content-type'] = 'application/json; charset=utf-8';
+    return {
+        status: reply.status,
+        headers: Object.assign(headers, reply.headers),
+        body: reply.body ? JSON.stringify(reply.body) : '',
+    };
+}

@@ -1,0 +1,49 @@
+import { FORMAT_VERSION } from '../../protocol/limits.js';
+import { hashProof, hashSecret, ID_PATTERN, noteIdFor, readAttempt } from './credentials.js';
+import { GONE, invalid, ONLY_GET } from './replies.js';
+import { parseExpiry, parseUpload } from './request_bodies.js';
+
+const HEALTHY = { status: 200, body: { ok: true, formatVersions: [FORMAT_VERSION] } };
+
+const asReader = ({ headers }) => hashProof(headers['note-proof']);
+const asSender = ({ headers }) => ({ manageHash: hashSecret(headers['manage-token']) });
+
+/**
+ * The API without a web framework, so that the server and its in-memory fake share it. `handle` takes
+ * `{ params, headers, body }`, with the body as text, and gives a reply or a promise of one.
+ */
+export function createApiRoutes(store, clock) {
+    function create(request) {
+        const { manageHash } = asSender(request);
+        if (!manageHash) return invalid('Manage-Token', 'expected 32 bytes of base64url');
+        const { value: upload, refusal } = parseUpload(request.body);
+        if (refusal) return refusal;
+        return store.run({ rule: 'create', id: noteIdFor(manageHash), now: clock.now(), manageHash, upload });
+    }
+
+    const onNote = (rule, readDetails) => (request) => {
+        const { id } = request.params;
+        if (!ID_PATTERN.test(id)) return GONE;
+        return store.run({ rule, id, now: clock.now(), ...readDetails(request) });
+    };
+    const describe = onNote('describe', asReader);
+    const reveal = onNote('reveal', (request) => ({
+        attempt: readAttempt(request.headers.accept),
+        ...asReader(request),
+    }));
+    const changeExpiry = onNote('changeExpiry', (request) => ({
+        expiry: parseExpiry(request.body),
+        ...asSender(request),
+    }));
+
+    return [
+        { methods: ['POST'], path: '/notes', handle: create },
+        { methods: ['GET', 'HEAD'], path: '/notes/:id/meta', handle: describe },
+        { methods: ['GET'], path: '/notes/:id/ciphertext', handle: reveal },
+        { methods: ['HEAD'], path: '/notes/:id/ciphertext', handle: () => ONLY_GET },
+        { methods: ['POST'], path: '/notes/:id/status', handle: onNote('status', asSender) },
+        { methods: ['POST'], path: '/notes/:id/expiry', handle: changeExpiry },
+        { methods: ['DELETE'], path: '/notes/:id', handle: onNote('burn', asSender) },
+        { methods: ['GET', 'HEAD'], path: '/health', handle: () => HEALTHY },
+    ];
+}

@@ -1,0 +1,39 @@
+import { hash } from 'node:crypto';
+
+const ID_BYTES = 16;
+const SECRET_BYTES = 32;
+const ID_PREFIX = Buffer.from('note-v1 id');
+
+/** Matches unpadded base64url of exactly this many bytes, whose spare bits are zero. */
+export function base64urlPattern(byteCount) {
+    const lastCharacter = ['[\\w-]', '[AQgw]', '[AEIMQUYcgkosw048]'][byteCount % 3];
+    return new RegExp(`^[\\w-]{${Math.ceil((byteCount * 4) / 3) - 1}}${lastCharacter}$`);
+}
+
+export const ID_PATTERN = base64urlPattern(ID_BYTES);
+export const SECRET_PATTERN = base64urlPattern(SECRET_BYTES);
+
+/**
+ * Tokens and proofs go no further than this function. Their hashes can be compared with `===`: the time that
+ * takes could give away part of a hash, which is no help in finding 32 random bytes.
+ * Anything malformed gives '', which equals no stored hash.
+ */
+export function hashSecret(text = '') {
+    return SECRET_PATTERN.test(text) ? hash('sha256', Buffer.from(text, 'base64url'), 'base64url') : '';
+}
+
+export function noteIdFor(manageHash) {
+    const digest = hash('sha256', Buffer.concat([ID_PREFIX, Buffer.from(manageHash, 'base64url')]), 'latin1');
+    return Buffer.from(digest, 'latin1').toString('base64url', 0, ID_BYTES);
+}
+
+/** Reads `keyProof` or `keyProof.passProof`. A part that was not sent is null. */
+export function hashProof(header) {
+    if (header === undefined) return { keyHash: null, passHash: null };
+    const [keyProof, ...rest] = header.split('.');
+    const passProof = rest.join('.');
+    return { keyHash: hashSecret(keyProof), passHash: passProof ? hashSecret(passProof) : null };
+}
+
+/** The mark by which a request that the network stack sent twice is told from a second view. */
+export const readAttempt = (accept = '') => /;\s*attempt=([\w-]{22})(?![\w-])/.exec(accept)?.[1] ?? null;

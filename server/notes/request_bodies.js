@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import {
+    AUTO_HIDE_SECONDS,
+    FORMAT_VERSION,
+    LOCK_BYTES,
+    MAX_CIPHERTEXT_BYTES,
+    MAX_EXPIRY_SEC,
+    MAX_VIEWS,
+    MIN_EXPIRY_SEC,
+    MIN_VIEWS,
+} from '../../protocol/limits.js';
+import { base64urlPattern, SECRET_PATTERN } from './credentials.js';
+import { invalid, TOO_LARGE } from './replies.js';
+
+const digest = z.string().regex(SECRET_PATTERN, 'expected 32 bytes of base64url');
+const expiresInSec = z.int().min(MIN_EXPIRY_SEC).max(MAX_EXPIRY_SEC);
+
+const expirySchema = z.object({ expiresInSec });
+const uploadSchema = z.object({
+    formatVersion: z.literal(FORMAT_VERSION),
+    keyHash: digest,
+    lock: z
+        .string()
+        .regex(base64urlPattern(LOCK_BYTES), `expected ${LOCK_BYTES} bytes of base64url`)
+        .nullable(),
+    passHash: digest.nullable(),
+    ciphertext: z.string().min(1),
+    maxViews: z.int().min(MIN_VIEWS).max(MAX_VIEWS),
+    expiresInSec,
+    openAt: z.iso.datetime({ offset: true }).nullable(),
+    openImmediately: z.boolean(),
+    receipt: z.boolean(),
+    autoHideSec: z.literal(AUTO_HIDE_SECONDS).nullable(),
+});
+
+const scratch = Buffer.alloc(MAX_CIPHERTEXT_BYTES);
+
+// Node's decoder skips what it does not understand. A round trip finds that, and is faster than a pattern.
+const isBase64 = (text) => scratch.toString('base64', 0, scratch.write(text, 'base64')) === text;
+
+function parse(schema, text = '') {
+    let json;
+    try {
+        json = JSON.parse(text);
+    } catch {
+        return { refusal: invalid('body', 'expected JSON') };
+    }
+    const { data, error } = schema.safeParse(json);
+    if (!error) return { value: data };
+    const [{ path, message }] = error.issues;
+    return { refusal: invalid(path[0] ?? 'body', message) };
+}
+
+/** Both parsers give `{ value }` or `{ refusal }`. */
+export const parseExpiry = (text) => parse(expirySchema, text);
+
+export function parseUpload(text) {
+    const parsed = parse(uploadSchema, text);
+    if (parsed.refusal) return parsed;
+    const { ciphertext, lock, passHash } = parsed.value;
+    if (Buffer.byteLength(ciphertext, 'base64') > MAX_CIPHERTEXT_BYTES) return { refusal: TOO_LARGE };
+    if (!isBase64(ciphertext)) return { refusal: invalid('ciphertext', 'expected padded, standard base64') };
+    if ((lock === null) !== (passHash === null)) {
+        return { refusal: invalid('lock and passHash', 'expected both or neither') };
+    }
+    return parsed;
+}

@@ -1,0 +1,93 @@
+import { isIP } from 'node:net';
+
+const MEBIBYTE = 1024 * 1024;
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+function wholeNumber(text, min, max) {
+    if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
+    throw new Error(`must be a whole number from ${min} to ${max}`);
+}
+
+function host(text) {
+    if (isIP(text) || /^[a-z0-9]([a-z0-9.-]*[a-z0-9])?$/i.test(text)) return text;
+    throw new Error('must be an IP address or a host name, without a scheme or a port');
+}
+
+function database(text) {
+    if (/^postgres(ql)?:\/\//.test(text)) return { kind: 'postgres', url: text };
+    // sqlite://name is refused, because it could mean either a relative or an absolute path.
+    const path = /^sqlite:(?:\/\/(?=\/))?(?!\/\/)(.+)$/.exec(text)?.[1];
+    if (path && path !== ':memory:') return { kind: 'sqlite', path };
+    throw new Error(
+        'must be sqlite:PATH, with the path of a file, or postgres://USER:PASSWORD@HOST/DATABASE',
+    );
+}
+
+function isAddressRange(text) {
+    const [, address, prefix] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+    const family = isIP(address ?? '');
+    return family !== 0 && Number(prefix ?? 0) <= (family === 4 ? 32 : 128);
+}
+
+// Trusting every sender would let any client pick its own address, so there is no "true".
+function proxies(text) {
+    if (['', '0', 'false'].includes(text)) return false;
+    const ranges = text.split(',').map((range) => range.trim());
+    if (ranges.every((range) => NAMED_RANGES.includes(range) || isAddressRange(range))) return ranges;
+    throw new Error(
+        'must list the addresses of your proxies, such as "loopback" or "10.0.0.5,172.16.0.0/12"',
+    );
+}
+
+/** Every setting, for `readSettings` and for `--help`. */
+export const SETTINGS = [
+    { name: 'HOST', default: '127.0.0.1', description: 'Address to listen on', key: 'host', parse: host },
+    {
+        name: 'PORT',
+        default: '8080',
+        description: 'Port to listen on; 0 takes any free one',
+        key: 'port',
+        parse: (text) => wholeNumber(text, 0, 65_535),
+    },
+    {
+        name: 'DATABASE_URL',
+        default: 'sqlite:data/notes.sqlite',
+        description: 'Where notes are kept: sqlite:PATH or postgres://…',
+        key: 'database',
+        parse: database,
+    },
+    {
+        name: 'RATE_LIMIT',
+        default: '3000',
+        description: 'API requests a minute from one client; 0 turns the limit off',
+        key: 'rateLimit',
+        parse: (text) => wholeNumber(text, 0, 1_000_000_000),
+    },
+    {
+        name: 'TRUST_PROXY',
+        default: '',
+        description: 'Reverse proxies whose X-Forwarded-For is believed: addresses, ranges or "loopback"',
+        key: 'trustProxy',
+        parse: proxies,
+    },
+    {
+        name: 'MAX_STORAGE_MB',
+        default: '4096',
+        description: 'New notes are refused while the stored ones take this many MiB',
+        key: 'maxStorageBytes',
+        parse: (text) => wholeNumber(text, 1, 1_000_000_000) * MEBIBYTE,
+    },
+];
+
+/** An error names the setting but never quotes its value, which may hold a password. */
+export function readSettings(env) {
+    const settings = {};
+    for (const setting of SETTINGS) {
+        try {
+            settings[setting.key] = setting.parse(env[setting.name]?.trim() || setting.default);
+        } catch (error) {
+            throw new Error(`${setting.name} ${error.message}.`);
+        }
+    }
+    return settings;
+}

@@ -1,0 +1,20 @@
+// Loaded on demand, so that a server pays for one database driver only.
+const DRIVERS = {
+    sqlite: () => import('./sqlite/sqlite_store.js'),
+    postgres: () => import('./postgres/postgres_store.js'),
+};
+
+/**
+ * A store has three methods:
+ * - `run(command)` puts a command through the note rules, and gives the reply once its change is on disk;
+ * - `sweep(now, limit)` deletes up to `limit` expired notes, and gives their number;
+ * - `close()`.
+ */
+export async function openStore({ database, maxStorageBytes }) {
+    const driver = await DRIVERS[database.kind]();
+    try {
+        return await driver.openStore(database, maxStorageBytes);
+    } catch (cause) {
+        throw new Error(`Cannot use DATABASE_URL: ${cause.message || cause.code}`, { cause });
+    }
+}

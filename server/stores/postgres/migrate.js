@@ -1,0 +1,46 @@
+import { pendingMigrations } from '../schema.js';
+
+// Any number will do, as long as every server uses the same one.
+const MIGRATION_LOCK = 7_250_001;
+
+// Times are milliseconds since 1970, by the clock of the server that wrote them.
+const MIGRATIONS = [
+    `CREATE TABLE notes (
+        id text COLLATE "C" PRIMARY KEY,
+        manage_hash text NOT NULL,
+        format_version integer NOT NULL,
+        key_hash text NOT NULL,
+        size integer NOT NULL,
+        needs_passphrase boolean NOT NULL,
+        max_views integer NOT NULL,
+        open_immediately boolean NOT NULL,
+        receipt boolean NOT NULL,
+        auto_hide_sec integer,
+        created_at bigint NOT NULL,
+        open_at bigint,
+        expires_at bigint NOT NULL,
+        views integer NOT NULL,
+        read_at bigint,
+        attempt text,
+        burned boolean NOT NULL,
+        wrong_tries integer NOT NULL,
+        next_try_at bigint,
+        lock text,
+        pass_hash text,
+        ciphertext bytea
+    );
+    ALTER TABLE notes ALTER ciphertext SET STORAGE EXTERNAL;
+    CREATE INDEX notes_by_expiry ON notes (expires_at);`,
+];
+
+/** Runs inside a transaction. Servers that start together take turns. */
+export async function migrate(client) {
+    await client.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+    await client.query('CREATE TABLE IF NOT EXISTS schema_versions (version integer PRIMARY KEY)');
+    const { rows } = await client.query('SELECT coalesce(max(version), 0) AS version FROM schema_versions');
+    let { version } = rows[0];
+    for (const migration of pendingMigrations(MIGRATIONS, version)) {
+        await client.query(migration);
+        await client.query('INSERT INTO schema_versions VALUES ($1)', [++version]);
+    }
+}

@@ -1,0 +1,35 @@
+/** The fields of a note that both databases keep in its row and that are not erased by burning. */
+export const ROW_FIELDS = [
+    'id',
+    'manageHash',
+    'formatVersion',
+    'keyHash',
+    'size',
+    'needsPassphrase',
+    'maxViews',
+    'openImmediately',
+    'receipt',
+    'autoHideSec',
+    'createdAt',
+    'openAt',
+    'expiresAt',
+    'views',
+    'readAt',
+    'attempt',
+    'burned',
+    'wrongTries',
+    'nextTryAt',
+];
+
+export const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** Migration n takes a database from version n to n + 1. A released migration never changes: add another. */
+export function pendingMigrations(migrations, version) {
+    if (version > migrations.length) {
+        throw new Error(
+            `the database was written by a newer version of secret-note (schema ${version}; this version knows ` +
+                `up to ${migrations.length}). Upgrade secret-note, or use another database.`,
+        );
+    }
+    return migrations.slice(version);
+}

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+// Handing work over in small lots lets the database thread write while this one still parses requests.
+const LOT_SIZE = 16;
+
+/** The event loop's side of the store. SQLite runs in a thread of its own, so a commit holds up no request. */
+export async function openStore({ path }, maxStorageBytes) {
+    const thread = new Worker(new URL('./database_thread.js', import.meta.url), {
+        workerData: { path, maxStorageBytes },
+        execArgv: [],
+        resourceLimits: { maxYoungGenerationSizeMb: 6 },
+    });
+    // A later error of the thread has no listener and ends the process, which cannot serve without it.
+    await once(thread, 'message');
+
+    const waiting = [];
+    let unsent = [];
+
+    thread.on('message', (results) => {
+        waiting.splice(0, results.length).forEach(({ resolve, reject }, index) => {
+            const { value, failure } = results[index];
+            if (failure) reject(Object.assign(new Error('The database failed'), { code: failure }));
+            else resolve(value);
+        });
+    });
+
+    function send() {
+        if (unsent.length === 0) return;
+        thread.postMessage(unsent);
+        unsent = [];
+    }
+
+    function submit(job) {
+        unsent.push(job);
+        if (unsent.length === 1) setImmediate(send);
+        if (unsent.length === LOT_SIZE) send();
+        return new Promise((resolve, reject) => waiting.push({ resolve, reject }));
+    }
+
+    return {
+        run: submit,
+        sweep: (now, limit) => submit({ sweep: { now, limit } }),
+        async close() {
+            send();
+            thread.postMessage('close');
+            await once(thread, 'exit');
+        },
+    };
+}

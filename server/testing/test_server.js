@@ -1,0 +1,22 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { readSettings } from '../settings.js';
+import { startServer } from '../start_server.js';
+import { createTestClock } from './test_clock.js';
+
+/** A real server on a free loopback port and a temporary SQLite file. `options` go to `startServer`. */
+export async function startTestServer(envOverrides = {}, options = {}) {
+    const folder = await mkdtemp(join(tmpdir(), 'secret-note-'));
+    const databasePath = join(folder, 'notes.sqlite');
+    const clock = options.clock ?? createTestClock();
+    const settings = readSettings({ PORT: '0', DATABASE_URL: `sqlite:${databasePath}`, ...envOverrides });
+    const server = await startServer(settings, { ...options, clock });
+
+    async function close() {
+        await server.close();
+        await rm(folder, { recursive: true, force: true });
+    }
+    return { url: server.url, clock, databasePath, close };
+}
