@@ -1,43 +1,36 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import net from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from '../../protocol/limits.js';
+import { freePort, skipWithout } from '../../server/testing/local_programs.js';
+import { makeTempFolder } from '../../server/testing/temp_folder.js';
 import { missingTools, startJvmModule } from './testing/jvm_module.js';
-import {
-    closedPort,
-    listen,
-    LOOPBACK,
-    makeCertificate,
-    startMicrosocks,
-    startOrigin,
-} from './testing/loopback.js';
+import { listen, LOOPBACK, makeCertificate, startMicrosocks, startOrigin } from './testing/loopback.js';
 import { startRecordingProxy } from './testing/recording_proxy.js';
 
 const missing = missingTools();
-const skip = missing.length > 0 && process.env.CI !== 'true' && `needs ${missing.join(', ')}`;
+const skip = skipWithout(missing.length === 0, missing.join(', '));
 const SHORT_WAIT_MS = 2000;
 const ONION = `${'a'.repeat(56)}.onion`;
 
 describe('the Android proxy request, on the JVM', { skip }, () => {
-    let folder, trusted, jvm, systemProxy;
+    let folder, trusted, jvm;
 
     before(async () => {
         assert.deepEqual(missing, [], 'CI must install these');
-        folder = mkdtempSync(path.join(tmpdir(), 'socks-proxy-'));
+        folder = await makeTempFolder();
         trusted = makeCertificate(folder, 'trusted', ['localhost', 'notes.test']);
         // This JVM can resolve no name but one, and has a dead system-wide proxy that must be ignored.
         const hosts = path.join(folder, 'hosts');
         writeFileSync(hosts, `${LOOPBACK} proxy.test\n`);
-        systemProxy = await closedPort();
         const systemProperties = [
             `-Djdk.net.hosts.file=${hosts}`,
             `-DsocksProxyHost=${LOOPBACK}`,
-            `-DsocksProxyPort=${systemProxy}`,
+            `-DsocksProxyPort=${await freePort()}`,
             '-DsocksNonProxyHosts=',
         ];
         jvm = startJvmModule({ folder, trustedCertificateFile: trusted.file, systemProperties });
@@ -108,7 +101,7 @@ describe('the Android proxy request, on the JVM', { skip }, () => {
         });
 
         test('blames the server when its port is closed', async (t) => {
-            const reply = request(await startMicrosocks(t), `http://localhost:${await closedPort()}/`);
+            const reply = request(await startMicrosocks(t), `http://localhost:${await freePort()}/`);
             await assert.rejects(reply, { code: 'ERR_SERVER_UNREACHABLE' });
         });
     });
@@ -120,7 +113,7 @@ describe('the Android proxy request, on the JVM', { skip }, () => {
                 net.createServer((socket) => socket.once('data', () => onGreeting(socket))),
             );
         const brokenProxies = {
-            'is closed': async () => ({ port: await closedPort() }),
+            'is closed': async () => ({ port: await freePort() }),
             'is silent': (t) => tcp(t, () => {}),
             'hangs up': (t) => tcp(t, (socket) => socket.end()),
             'speaks HTTP': (t) => tcp(t, (socket) => socket.end('HTTP/1.1 400 Bad Request\r\n\r\n')),

@@ -1,8 +1,9 @@
-import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { findProgram } from '../../../server/testing/local_programs.js';
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 const SOURCES = here('../../../app/modules/socks_proxy/android/src/main/java/expo/modules/socksproxy');
@@ -11,9 +12,7 @@ const HEADER = 'header.';
 const STORE_PASSWORD = 'test-only';
 
 export const missingTools = () => [
-    ...['javac', 'keytool', 'openssl', 'microsocks'].filter(
-        (tool) => spawnSync('which', [tool]).status !== 0,
-    ),
+    ...['javac', 'keytool', 'openssl', 'microsocks'].filter((tool) => !findProgram(tool)),
     ...JARS.filter((jar) => !existsSync(jar)),
 ];
 

@@ -7,6 +7,7 @@ import net from 'node:net';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../../../server/testing/local_programs.js';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -20,14 +21,6 @@ export async function listen(t, server) {
         server.close();
     });
     return { port: server.address().port, sockets };
-}
-
-export async function closedPort() {
-    const server = net.createServer();
-    await once(server.listen(0, LOOPBACK), 'listening');
-    const { port } = server.address();
-    await once(server.close(), 'close');
-    return port;
 }
 
 /** An HTTP server, or an HTTPS one when given a certificate, that records its requests. */
@@ -53,7 +46,7 @@ export function makeCertificate(folder, label, names) {
 }
 
 export async function startMicrosocks(t, options = []) {
-    const port = await closedPort();
+    const port = await freePort();
     const child = spawn('microsocks', ['-i', LOOPBACK, '-p', port, ...options], { stdio: 'ignore' });
     t.after(() => child.kill());
     while (child.exitCode === null) {

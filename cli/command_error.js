@@ -1,0 +1,19 @@
+export const EXIT = {
+    failed: 1,
+    badInput: 2,
+    gone: 3,
+    locked: 4,
+    unavailable: 5,
+    declined: 6,
+    interrupted: 130,
+};
+
+/** Ends the command with a message for the user. */
+export class CommandError extends Error {
+    constructor(exitCode, ...lines) {
+        super(lines.join('\n'));
+        this.exitCode = exitCode;
+    }
+}
+
+export const usageError = (message) => new CommandError(EXIT.badInput, message, 'See secret-note --help.');

@@ -1,0 +1,30 @@
+import { CommandError, EXIT } from './command_error.js';
+
+// A lone carriage return would let one line overwrite another.
+const CONTROL_CHARACTERS = /(?![\t\n]|\r\n)\p{Cc}/gu;
+
+/** Spells out whatever a terminal would obey instead of showing. */
+export const makeHarmless = (text) =>
+    text.replace(
+        CONTROL_CHARACTERS,
+        (control) => `\\x${control.charCodeAt(0).toString(16).padStart(2, '0')}`,
+    );
+
+/** Messages can quote a server, so they are made harmless too. */
+export const formatLines = (lines) => lines.map((line) => `${makeHarmless(line)}\n`).join('');
+
+/** Talks to the user on standard error, which keeps standard output for the result. */
+export function tell(...lines) {
+    if (lines.length > 0) console.error('%s', formatLines(lines).trimEnd());
+}
+
+export function print(text) {
+    return new Promise((resolve, reject) => {
+        // A reader that stops early, such as `head`, has what it wanted.
+        const settle = (error) =>
+            !error || error.code === 'EPIPE'
+                ? resolve()
+                : reject(new CommandError(EXIT.failed, `Cannot write to standard output (${error.code}).`));
+        process.stdout.once('error', settle).write(text, settle);
+    });
+}

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { SETTINGS } from '../server/settings.js';
+import { inTempFolder } from '../server/testing/temp_folder.js';
+import { CLI, runCli, startServe } from './testing/run_cli.js';
+
+test('--help describes every command and setting, after a command too', async () => {
+    const help = await runCli(['--help']);
+    assert.equal(help.code, 0);
+    for (const word of ['send', 'open', 'serve', ...SETTINGS.map(({ name }) => name)]) {
+        assert.ok(help.stdout.includes(word), word);
+    }
+    assert.deepEqual(await runCli(['send', '-h']), help);
+});
+
+test("--version prints the package's version", async () => {
+    const { version } = JSON.parse(await readFile(new URL('../package.json', import.meta.url)));
+    assert.deepEqual(await runCli(['--version']), { code: 0, stdout: `${version}\n`, stderr: '' });
+});
+
+test('wrong usage is explained without repeating what may be a secret', async () => {
+    for (const [args, message] of [
+        [[], /one of the commands/],
+        [['constructor'], /one of the commands/],
+        [['https://notes.test/n/id#hunter2'], /one of the commands/],
+        [['open', '--passphrase=hunter2'], /Unknown option '--passphrase'\.\n/],
+        [['send', '--passphrase=hunter2'], /does not take an argument/],
+        [['send', '--passphrase', 'hunter2'], /standard input/],
+        [['send', '--views'], /argument missing/],
+        [['serve', 'hunter2'], /from the environment/],
+    ]) {
+        const { code, stdout, stderr } = await runCli(args);
+        assert.deepEqual([code, stdout], [2, '']);
+        assert.match(stderr, message);
+        assert.doesNotMatch(stderr, /hunter2/);
+    }
+});
+
+test('serve answers until it is told to stop', (t) =>
+    inTempFolder(async ({ env }) => {
+        const server = await startServe(CLI, env);
+        t.after(() => server.stop());
+        assert.equal((await (await fetch(`${server.url}/health`)).json()).ok, true);
+        assert.equal(await server.stop(), 0);
+    }));
+
+test('serve names a bad setting in one line', async () => {
+    const { code, stderr } = await runCli(['serve'], { env: { PORT: 'eighty' } });
+    assert.equal(code, 1);
+    assert.match(stderr, /^PORT must be .*\n$/);
+});
