@@ -2,9 +2,8 @@ import { fromUtf8, joinBytes, toUtf8 } from './bytes.js';
 import { SALT_BYTES } from './keys.js';
 import { FORMAT_VERSION, FOUR_SLOT_BYTES, MAX_CIPHERTEXT_BYTES, SLOT_BYTES, SLOT_COUNT } from './limits.js';
 import { NoteError } from './note_error.js';
-import { aesGcm, randomBytes } from './primitives.js';
+import { IV_BYTES, aesGcm, randomBytes } from './primitives.js';
 
-const IV_BYTES = 12;
 const TAG_BYTES = 16;
 const SLOT_OVERHEAD = SALT_BYTES + IV_BYTES + TAG_BYTES;
 const COMPARTMENT_BYTES = SLOT_BYTES - SLOT_OVERHEAD;

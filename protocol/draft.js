@@ -43,6 +43,14 @@ export const viewsProblem = (maxViews) =>
 export const expiryProblem = (seconds) =>
     problemUnless(isBetween(seconds, MIN_EXPIRY_SEC, MAX_EXPIRY_SEC), 'expiry_range');
 
+export const lengthProblem = (text) =>
+    problemUnless(text.length <= MAX_TEXT_LENGTH, 'text_too_long', { excess: text.length - MAX_TEXT_LENGTH });
+
+export const roomProblem = (room) => problemUnless(room >= 0, 'compartment_full', { excess: -room });
+
+export const labelProblem = (label) =>
+    problemUnless(label.trim().length <= MAX_LABEL_LENGTH, 'label_too_long');
+
 const scheduleProblem = ({ openAt, expiresInSec }, now) =>
     openAt === null
         ? null
@@ -51,9 +59,7 @@ const scheduleProblem = ({ openAt, expiresInSec }, now) =>
 
 const textProblem = ({ type, text }) =>
     problemUnless(text !== '', 'text_empty') ??
-    problemUnless(text.length <= MAX_TEXT_LENGTH, 'text_too_long', {
-        excess: text.length - MAX_TEXT_LENGTH,
-    }) ??
+    lengthProblem(text) ??
     problemUnless(fitsOneSlot(type, text), 'too_large');
 
 function compartmentProblems(compartments) {
@@ -65,10 +71,8 @@ function compartmentProblems(compartments) {
     };
     const passphrases = compartments.map(({ passphrase }) => normalizePassphrase(passphrase));
     compartments.forEach(({ text }, at) => {
-        const room = compartmentRoom(text);
         problems[`text${at}`] =
-            problemUnless(text !== '', 'text_empty') ??
-            problemUnless(room >= 0, 'compartment_full', { excess: -room });
+            problemUnless(text !== '', 'text_empty') ?? roomProblem(compartmentRoom(text));
         problems[`passphrase${at}`] =
             problemUnless(passphrases[at] !== '', 'passphrase_required') ??
             problemUnless(passphrases.indexOf(passphrases[at]) === at, 'passphrase_repeated');
@@ -96,7 +100,7 @@ export function findDraftProblems(draft, now) {
             [null, ...AUTO_HIDE_SECONDS].includes(draft.autoHideSec),
             'auto_hide_range',
         ),
-        label: problemUnless(draft.label.trim().length <= MAX_LABEL_LENGTH, 'label_too_long'),
+        label: labelProblem(draft.label),
     };
     return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
 }

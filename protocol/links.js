@@ -10,7 +10,7 @@ export const formatShareLink = (server, id, { x, threshold, total, y, checksum }
 const KEY = /^[\w-]{43}/;
 const SHARE = /s(\d{1,2})\.(\d{1,2})\.(\d{1,2})\.([\w-]{47})/;
 const LINK = /^(https?:\/\/[^?#]+?)\/n\/([\w-]{22})(?![\w-])\/?(?:\?.*?)?(#|%23|%2523)(.*)/i;
-const BARE_HOST = /[\w-]+(?:\.[\w-]+|:\d+)+(?:\/[\w.~-]+)*?\/n\//g;
+const BARE_HOST = /(^|[^\w.:/-])([\w-]+(?:\.[\w-]+|:\d+)+(?:\/[\w.~-]+)*?\/n\/)/g;
 
 // White space, the quote marks of a wrapped mail, and the invisible characters that editors add.
 const GAPS = /\s+(?:>\s*)*|[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
@@ -31,14 +31,14 @@ function parseFragment(fragment) {
 }
 
 function parseLink(candidate) {
-    const match = LINK.exec(candidate);
+    const match = LINK.exec(candidate.replace(/\/n\/.*/, (tail) => tail.replace(ENCODED_GAPS, '')));
     if (!match) return {};
     const [, server, id, separator, fragment] = match;
     return {
         server,
         id,
         keyExposed: separator !== '#',
-        ...parseFragment(fragment.replace(ENCODED_GAPS, '')),
+        ...parseFragment(fragment),
     };
 }
 
@@ -50,7 +50,7 @@ export const MAX_PASTE_LENGTH = 20_000;
  */
 export function findLinks(pasted) {
     const hasScheme = /https?:\/\//i.test(pasted.replace(GAPS, ''));
-    return (hasScheme ? pasted : pasted.replace(BARE_HOST, 'https://$&'))
+    return (hasScheme ? pasted : pasted.replace(BARE_HOST, '$1https://$2'))
         .replace(GAPS, '')
         .split(/(?=https?:\/\/)/i)
         .filter((candidate) => /^https?:\/\/[^#]*\/n\//i.test(candidate))

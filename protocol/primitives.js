@@ -1,6 +1,8 @@
 // The only calls into WebCrypto. `crypto` is `{ subtle, getRandomValues }`, supplied by the platform.
 import { NO_BYTES, toUtf8 } from './bytes.js';
 
+export const IV_BYTES = 12;
+
 export const randomBytes = (crypto, length) => crypto.getRandomValues(new Uint8Array(length));
 
 export const sha256 = async (crypto, bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));

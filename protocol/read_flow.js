@@ -107,7 +107,7 @@ export function createReadFlow({ crypto, connect, clock, isVisible }, pasted) {
         const numbers = [...new Set(pool.shares.map((share) => share.x))];
         const links = pool.shares.map((share) => formatShareLink(note.server, note.id, share));
         const missing = Math.max(threshold - numbers.length, 0);
-        update({ refused, shares: { own: x, threshold, total, numbers, missing, links } });
+        update({ refused, error: null, shares: { own: x, threshold, total, numbers, missing, links } });
     }
 
     async function combineShares({ maySkip, factsAreFresh }) {
@@ -145,10 +145,9 @@ export function createReadFlow({ crypto, connect, clock, isVisible }, pasted) {
         return afterKey(maySkip);
     }
 
-    async function addShares(text, source) {
-        if (text.length > MAX_PASTE_LENGTH) return update({ error: new NoteError('paste_too_long') });
-        const links = findShares(text);
-        if (links.length === 0) return update({ refused: [{ reason: 'not_a_link' }] });
+    async function addShares(links, source) {
+        if (!links?.length)
+            return update({ refused: [], error: new NoteError(links ? 'no_link' : 'paste_too_long') });
 
         const heldBefore = pool.shares.length;
         const refused = await pool.add(links);
@@ -156,7 +155,7 @@ export function createReadFlow({ crypto, connect, clock, isVisible }, pasted) {
         const grew = pool.shares.length > heldBefore;
         if (isNews || grew) publishShares(isNews && source !== 'tab' ? refused : []);
         // Every tab completes at the same moment, so none may reveal unasked.
-        if (grew) await combineShares({ maySkip: source !== 'tab' });
+        if (grew || isNews) await combineShares({ maySkip: source !== 'tab' });
     }
 
     return {
@@ -170,8 +169,15 @@ export function createReadFlow({ crypto, connect, clock, isVisible }, pasted) {
             if (state.step === 'failed' && state.canRetry) update({ step: 'loading' });
             return act('loading', () => load({ maySkip: false }));
         },
-        /** `source` is 'typed', 'scanned' or 'tab'. Only a typed share is refused for being there already. */
-        addShares: (text, source = 'typed') => enqueue('shares', () => addShares(text, source)),
+        /**
+         * `source` is 'typed', 'scanned' or 'tab'. Only a typed share is refused for being there already.
+         * Resolves to whether the text is dealt with; one without a link may be the first half of one.
+         */
+        async addShares(text, source = 'typed') {
+            const links = text.length > MAX_PASTE_LENGTH ? null : findShares(text);
+            await enqueue('shares', () => addShares(links, source));
+            return links?.length > 0;
+        },
         submitPassphrase: (passphrase) =>
             act('passphrase', async () => {
                 if (normalizePassphrase(passphrase) === '') throw new NoteError('passphrase_required');

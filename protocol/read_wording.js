@@ -1,9 +1,13 @@
 // What each step of the read flow says, so that the viewer, the app and the CLI say the same.
 
+import { STATED_LIMITS } from './stated_limits.js';
+
 export const describeError = (t, error) => t(`errors.${error.code}`, error.details);
 
+export const describeSplit = (t, { threshold, total }) =>
+    t(threshold === total ? 'read.split_rule_all' : 'read.split_rule', { threshold, total });
+
 function describeRefusal(t, { reason, number }) {
-    if (reason === 'not_a_link') return t('errors.no_link');
     const which = number === undefined ? t('read.that_link') : t('read.share_number', { number });
     return `${t('read.share_refused')}. ${t(`read.refused_${reason}`, { which })}`;
 }
@@ -18,14 +22,14 @@ const STEPS = {
     shares: (t, { shares, facts }, formatTime) => ({
         title: t('read.shares_title', { number: shares.own, total: shares.total }),
         lines: [
-            t('read.split_rule', { threshold: shares.threshold, total: shares.total }),
+            describeSplit(t, shares),
             shares.missing > 0 && t('read.shares_missing', { count: shares.missing }),
             t('read.expires', { time: formatTime(facts.expiresAt) }),
         ],
-        limits: [t('limits.split_collector')],
+        limits: ['limits.split_collector'],
     }),
     passphrase: (t) => ({ title: t('read.passphrase_title'), lines: [t('read.passphrase_help')] }),
-    confirm: (t, { facts }, formatTime) => ({
+    confirm: (t, { facts }, formatTime, inBrowser) => ({
         title: t('read.confirm_title'),
         lines: [
             t('read.views_left', { count: facts.viewsLeft }),
@@ -34,12 +38,17 @@ const STEPS = {
             t('read.expires', { time: formatTime(facts.expiresAt) }),
         ],
         notices: [facts.receipt && t('read.receipt')],
-        limits: [t('limits.link'), t('limits.future'), t('limits.count'), t('limits.connection')],
+        limits: [
+            ...STATED_LIMITS,
+            'limits.count',
+            'limits.connection',
+            ...(inBrowser ? ['limits.viewer'] : []),
+        ],
     }),
     revealed: (t, { facts }) => ({
         title: t('read.revealed_title'),
         lines: [describeViewsAfter(t, facts)],
-        limits: [t('limits.copy'), t('limits.future')],
+        limits: STATED_LIMITS,
     }),
     hidden: (t, { facts }) => ({
         title: t('read.hidden_title'),
@@ -55,8 +64,13 @@ const STEPS = {
  * `{ title, lines, notices, alerts, limits }` for a state of the read flow, all but the title being lists of sentences.
  * Notices must be seen before going on, and alerts are errors.
  */
-export function describeReadState(t, state, formatTime) {
-    const { title, lines = [], notices = [], limits = [] } = STEPS[state.step](t, state, formatTime);
+export function describeReadState(t, state, formatTime, { inBrowser = false } = {}) {
+    const {
+        title,
+        lines = [],
+        notices = [],
+        limits = [],
+    } = STEPS[state.step](t, state, formatTime, inBrowser);
     return {
         title,
         lines: lines.filter(Boolean),
@@ -66,7 +80,7 @@ export function describeReadState(t, state, formatTime) {
             state.error && describeError(t, state.error),
             state.step === 'confirm' && state.interrupted && !state.busy && t('read.interrupted'),
         ].filter(Boolean),
-        limits,
+        limits: limits.map((key) => t(key)),
     };
 }
 

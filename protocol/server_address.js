@@ -1,15 +1,21 @@
 import { NoteError } from './note_error.js';
 
-// Hosts whose traffic does not cross the open internet, or that Tor already encrypts and authenticates.
-const PLAIN_HTTP_HOSTS = [
-    /(^|\.)localhost$/,
-    /\.onion$/,
-    /^(127|10)(\.\d+){3}$/,
-    /^(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}$/,
-    /^\[(::1|f[cd][\da-f]{2}:.*)\]$/,
-];
+const LOOPBACK = /(^|\.)localhost$|^127(\.\d+){3}$|^\[::1\]$/;
+const PRIVATE = /^10(\.\d+){3}$|^(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}$|^\[f[cd][\da-f]{2}:/;
+const ONION = /\.onion$/;
 
-const allowsPlainHttp = (hostname) => PLAIN_HTTP_HOSTS.some((pattern) => pattern.test(hostname));
+// These hosts' traffic does not cross the open internet, or Tor already encrypts and authenticates it.
+const allowsPlainHttp = (hostname) => [LOOPBACK, PRIVATE, ONION].some((pattern) => pattern.test(hostname));
+
+export const isOnion = (address) => ONION.test(new URL(address).hostname);
+
+/** Where a browser can open this server's links: 'anywhere', 'this_device', 'tor' or 'nowhere' (no HTTPS). */
+export function browserReach(server) {
+    const { protocol, hostname } = new URL(server);
+    if (LOOPBACK.test(hostname)) return 'this_device';
+    if (ONION.test(hostname)) return 'tor';
+    return protocol === 'https:' ? 'anywhere' : 'nowhere';
+}
 
 function parseUrl(text) {
     try {

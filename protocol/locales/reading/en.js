@@ -9,6 +9,7 @@ export default {
             'This link was altered on its way, so its key passed through the server if a browser opened it. Tell the sender.',
         shares_title: 'You have share {{number}} of {{total}}',
         split_rule: 'Any {{threshold}} of these {{total}} links open the note.',
+        split_rule_all: 'All {{total}} links are needed to open the note.',
         shares_missing_one: '{{count}} more share is needed.',
         shares_missing_other: '{{count}} more shares are needed.',
         share_held: 'Share {{number}}: added',

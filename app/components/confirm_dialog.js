@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { useAction } from '../hooks/use_action';
+import { useStyles } from '../theme_context';
+import AppText from './app_text';
+import Button from './button';
+import ErrorNotice from './error_notice';
+import Row from './row';
+
+const SCRIM = { colors: { backdrop: 'rgba(0, 0, 0, 0.6)' } };
+
+/** Stays open, with the reason, if `onConfirm` fails. */
+export default function ConfirmDialog({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    kind = 'danger',
+    onConfirm,
+    onClose,
+    children,
+}) {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const { run, busy, error } = useAction();
+    const confirm = async () => (await run(onConfirm)) && onClose();
+
+    // The system's Modal keeps the keyboard's and the screen reader's focus inside, which Paper's does not.
+    return (
+        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+            <KeyboardAvoidingView behavior="height" style={styles.fill}>
+                <Dialog theme={SCRIM} visible dismissable={false} style={styles.dialog}>
+                    <ScrollView
+                        style={styles.scroller}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        <AppText variant="title" role="heading" style={styles.centred}>
+                            {title}
+                        </AppText>
+                        <AppText style={styles.centred}>{message}</AppText>
+                        {children}
+                        <ErrorNotice error={error} />
+                        <Row>
+                            <Button
+                                shares
+                                kind="neutral"
+                                label={cancelLabel ?? t('common.cancel')}
+                                onPress={onClose}
+                            />
+                            <Button shares kind={kind} label={confirmLabel} busy={busy} onPress={confirm} />
+                        </Row>
+                    </ScrollView>
+                </Dialog>
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const createStyles = ({ colors, radius }) =>
+    StyleSheet.create({
+        fill: { flex: 1 },
+        dialog: {
+            alignSelf: 'center',
+            width: '88%',
+            maxWidth: 420,
+            maxHeight: '90%',
+            marginHorizontal: 0,
+            borderRadius: radius.section,
+            backgroundColor: colors.card,
+        },
+        scroller: { flexShrink: 1 },
+        content: { gap: 16, paddingHorizontal: 20, paddingBottom: 24 },
+        centred: { textAlign: 'center' },
+    });

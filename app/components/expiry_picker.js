@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { expiryProblem } from '../../protocol/draft.js';
+import { formatSpan } from '../time_format';
+import { parseAmount } from '../typed_number';
+import AppText from './app_text';
+import ChoiceChips from './choice_chips';
+import NumberField from './number_field';
+
+const UNIT_SECONDS = { minutes: 60, hours: 3600, days: 86_400 };
+const UNITS = Object.keys(UNIT_SECONDS);
+const PRESETS = [
+    [5, 'minutes'],
+    [1, 'hours'],
+    [1, 'days'],
+    [7, 'days'],
+    [30, 'days'],
+];
+
+const toSeconds = (amount, unit) => Math.round(amount * UNIT_SECONDS[unit]);
+
+function inLargestUnit(seconds) {
+    const unit = UNITS.findLast((name) => seconds % UNIT_SECONDS[name] === 0) ?? 'minutes';
+    return { amount: seconds / UNIT_SECONDS[unit], unit };
+}
+
+/** `value` is in seconds, and may be out of range while a custom time is being typed. */
+export default function ExpiryPicker({ value, onChange }) {
+    const { t } = useTranslation();
+    const [typed, setTyped] = useState(null);
+    const presets = PRESETS.map(([amount, unit]) => ({
+        value: toSeconds(amount, unit),
+        label: formatSpan({ [unit]: amount }),
+    }));
+    const isTyped = typed !== null && Object.is(toSeconds(typed.amount, typed.unit), value);
+    const isPreset = presets.some((preset) => preset.value === value);
+    const custom = isTyped ? typed : isPreset ? null : inLargestUnit(value);
+
+    function setCustom(next) {
+        setTyped(next);
+        onChange(toSeconds(next.amount, next.unit));
+    }
+
+    function choose(choice) {
+        if (choice === 'custom') return setCustom(custom ?? inLargestUnit(value));
+        setTyped(null);
+        return onChange(choice);
+    }
+
+    return (
+        <View style={styles.picker}>
+            <AppText variant="heading">{t('options.expiry')}</AppText>
+            <ChoiceChips
+                label={t('options.expiry')}
+                options={[...presets, { value: 'custom', label: t('options.custom') }]}
+                value={custom ? 'custom' : value}
+                onChange={choose}
+            />
+            {custom && (
+                <>
+                    <NumberField
+                        label={t('options.amount')}
+                        inputMode="decimal"
+                        value={custom.amount}
+                        parse={parseAmount}
+                        error={expiryProblem(value)}
+                        onChange={(amount) => setCustom({ ...custom, amount })}
+                    />
+                    <ChoiceChips
+                        label={t('options.unit')}
+                        options={UNITS.map((unit) => ({ value: unit, label: t(`options.${unit}`) }))}
+                        value={custom.unit}
+                        onChange={(unit) => setCustom({ ...custom, unit })}
+                    />
+                </>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    picker: { gap: 8 },
+});

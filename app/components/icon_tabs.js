@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '../theme_context';
+import AppText from './app_text';
+import Icon from './icon';
+import Tappable from './tappable';
+
+/** `options` are `{ value, label, icon }`. */
+export default function IconTabs({ label, options, value, onChange }) {
+    const styles = useStyles(createStyles);
+    return (
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+            {options.map((option) => {
+                const chosen = option.value === value;
+                return (
+                    <Tappable
+                        key={option.value}
+                        role="tab"
+                        aria-selected={chosen}
+                        onPress={() => onChange(option.value)}
+                        style={styles.tab}
+                    >
+                        <View style={[styles.square, chosen && styles.chosen]}>
+                            <Icon name={option.icon} tone={chosen ? 'onAccent' : 'text'} />
+                        </View>
+                        <AppText
+                            variant="caption"
+                            tone={chosen ? 'accent' : 'muted'}
+                            maxFontSizeMultiplier={1.4}
+                            style={styles.label}
+                        >
+                            {option.label}
+                        </AppText>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const createStyles = ({ colors, column, radius }) =>
+    StyleSheet.create({
+        tabs: { ...column, flexDirection: 'row' },
+        tab: { flexGrow: 1, flexShrink: 1, flexBasis: 64, alignItems: 'center', gap: 4 },
+        square: { padding: 10, borderRadius: radius.card },
+        chosen: { backgroundColor: colors.accent },
+        label: { maxWidth: '100%', textAlign: 'center' },
+    });

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../theme_context';
+import AppText from './app_text';
+import IconButton from './icon_button';
+
+/** A screen with `onBack` covers the tab bar, and so keeps clear of the home bar itself. */
+export default function Screen({ title, onBack, action, footer, scrolls = true, gap = 16, children }) {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    const safeArea = {
+        paddingTop: top,
+        paddingBottom: onBack ? bottom : 0,
+        paddingLeft: left,
+        paddingRight: right,
+    };
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <View role="main" style={[styles.page, safeArea]}>
+                <View style={[styles.header, onBack && styles.headerWithBack]}>
+                    {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+                    <AppText variant="title" role="heading" aria-level={1} style={styles.title}>
+                        {title}
+                    </AppText>
+                    {action}
+                </View>
+                {scrolls ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.content, { gap }]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={styles.fixed}>{children}</View>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </View>
+        </KeyboardAvoidingView>
+    );
+}
+
+const createStyles = ({ colors, column, gutter }) =>
+    StyleSheet.create({
+        page: { flex: 1, backgroundColor: colors.page },
+        header: {
+            ...column,
+            flexDirection: 'row',
+            alignItems: 'center',
+            minHeight: 60,
+            paddingLeft: gutter,
+            paddingRight: 4,
+        },
+        headerWithBack: { paddingLeft: 4 },
+        title: { flex: 1 },
+        content: { ...column, padding: gutter, paddingTop: 4 },
+        fixed: { ...column, flex: 1 },
+        footer: { ...column, gap: 8, paddingHorizontal: gutter, paddingVertical: 8 },
+    });

@@ -1,0 +1,55 @@
+import { getNetworkStateAsync } from 'expo-network';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkServer } from '../../protocol/check_server.js';
+import { NoteError } from '../../protocol/note_error.js';
+import { defaultServer } from '../device/direct_route';
+import { useAction } from '../hooks/use_action';
+import { connect, currentServer } from '../network';
+import { useSetting } from '../state/settings_store';
+import Button from './button';
+import Notice from './notice';
+import Section from './section';
+import TextField from './text_field';
+
+// Without a network every name fails to resolve, which says nothing about its spelling.
+async function explainFailure(error) {
+    const isOffline =
+        error.code?.startsWith('server_') && (await getNetworkStateAsync()).isConnected === false;
+    throw isOffline ? new NoteError('no_connection') : error;
+}
+
+export default function ServerSection({ title, hint }) {
+    const { t } = useTranslation();
+    const { value, onChange } = useSetting('serverUrl');
+    const { run, busy, error } = useAction();
+    const [tested, setTested] = useState(null);
+    const isCurrent = tested?.typed === value && !busy;
+
+    const test = () =>
+        run(async () => {
+            setTested({ typed: value });
+            const server = currentServer();
+            await checkServer(connect(server)).catch(explainFailure);
+            setTested({ typed: value, server });
+        });
+
+    return (
+        <Section title={title}>
+            <TextField
+                label={t('settings.server_url')}
+                hint={hint}
+                placeholder={defaultServer() || 'notes.example.org'}
+                inputMode="url"
+                value={value}
+                error={isCurrent && error}
+                onChangeText={onChange}
+                onSubmitEditing={test}
+            />
+            {isCurrent && tested.server && (
+                <Notice tone="accent">{t('settings.server_works', tested)}</Notice>
+            )}
+            <Button kind="quiet" label={t('settings.test')} busy={busy} onPress={test} />
+        </Section>
+    );
+}

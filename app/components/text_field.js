@@ -1,0 +1,89 @@
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useAppTheme, useStyles } from '../theme_context';
+import AppText from './app_text';
+import ErrorNotice from './error_notice';
+import Hint from './hint';
+
+// Nothing typed in this app may reach a spellchecker, a keyboard's dictionary or an autofill service.
+const UNASSISTED = {
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+    spellCheck: false,
+    importantForAutofill: 'no',
+    smartInsertDelete: false,
+    dataSet: { '1pIgnore': '', lpignore: 'true', gramm: 'false' },
+};
+
+/** `before` and `after` sit inside the field's frame. `hidesLabel` is for a field whose purpose is plain to see. */
+export default function TextField({
+    label,
+    hidesLabel,
+    hint,
+    error,
+    before,
+    after,
+    lines,
+    variant = 'body',
+    ...props
+}) {
+    const styles = useStyles(createStyles);
+    const { colors, type, dark } = useAppTheme();
+    return (
+        <View style={styles.field}>
+            {!hidesLabel && (
+                <AppText variant="heading" aria-hidden>
+                    {label}
+                </AppText>
+            )}
+            <View style={[styles.frame, error && styles.wrong]}>
+                {before}
+                <TextInput
+                    {...UNASSISTED}
+                    {...props}
+                    aria-label={label}
+                    aria-invalid={Boolean(error)}
+                    multiline={Boolean(lines)}
+                    keyboardAppearance={dark ? 'dark' : 'light'}
+                    placeholderTextColor={colors.muted}
+                    style={[
+                        type[variant],
+                        styles.input,
+                        lines && [styles.tall, { minHeight: lines * 24 + 24 }],
+                    ]}
+                />
+                {after}
+            </View>
+            {hint && <Hint>{hint}</Hint>}
+            <ErrorNotice error={error} />
+        </View>
+    );
+}
+
+const createStyles = ({ colors, radius, touchSize }) =>
+    StyleSheet.create({
+        field: { gap: 8 },
+        frame: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            borderWidth: 1,
+            borderColor: colors.outline,
+            borderRadius: radius.control,
+            backgroundColor: colors.inset,
+        },
+        wrong: { borderColor: colors.alert },
+        input: {
+            flex: 1,
+            minWidth: 0,
+            minHeight: touchSize,
+            paddingHorizontal: 12,
+            borderRadius: radius.control,
+            color: colors.text,
+        },
+        tall: {
+            maxHeight: 280,
+            paddingVertical: 12,
+            textAlignVertical: 'top',
+            ...Platform.select({ web: { unicodeBidi: 'plaintext' } }),
+        },
+    });

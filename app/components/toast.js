@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { showToast, useToast } from '../state/toast_store';
+import { useStyles } from '../theme_context';
+import AppText from './app_text';
+
+export default function Toast() {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const key = useToast((toast) => toast.key);
+    if (!key) return null;
+    return (
+        <Snackbar
+            key={key}
+            visible
+            onDismiss={() => showToast(null)}
+            wrapperStyle={styles.aboveTabs}
+            style={styles.bar}
+        >
+            <AppText tone="page">{t(key)}</AppText>
+        </Snackbar>
+    );
+}
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        bar: { backgroundColor: colors.text },
+        aboveTabs: { bottom: 140, maxWidth: 640, alignSelf: 'center' },
+    });

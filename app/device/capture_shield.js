@@ -1,0 +1,4 @@
+/** Browsers have no way to block screenshots. */
+export default function CaptureShield() {
+    return null;
+}

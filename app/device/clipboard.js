@@ -1,0 +1,14 @@
+// expo-clipboard reports success on the web even when the browser refuses.
+
+/** Resolves to whether the text was copied. If not, it is selected in `shownIn` for copying by hand. */
+export async function copyText(text, shownIn) {
+    try {
+        await navigator.clipboard.writeText(text);
+        return true;
+    } catch {
+        getSelection().selectAllChildren(shownIn);
+        return false;
+    }
+}
+
+export const pasteText = async () => navigator.clipboard.readText();

@@ -1,0 +1,5 @@
+import { getRandomValues } from 'expo-crypto';
+import { subtle } from 'react-native-quick-crypto';
+
+// quick-crypto runs PBKDF2 on a native thread. In JavaScript it would freeze a phone for about a minute.
+export const crypto = { subtle, getRandomValues };

@@ -1,0 +1,5 @@
+import { createFetchTransport } from '../../protocol/fetch_transport.js';
+
+export const defaultServer = () => process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+export const sendDirectly = createFetchTransport((url, request) => fetch(url, request));

@@ -1,0 +1,70 @@
+// Keys that the system releases only after biometrics or the screen lock. The prompt is bound to the key itself.
+import { SecurityLevel, getEnrolledLevelAsync } from 'expo-local-authentication';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import * as Keychain from 'react-native-keychain';
+import { NoteError } from '../../protocol/note_error.js';
+
+const ANDROID_11 = 30;
+
+const secureStoreOptions = (name, authenticationPrompt) => ({
+    keychainService: name,
+    keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+    requireAuthentication: true,
+    authenticationPrompt,
+});
+
+const keychainOptions = (service, title) => ({
+    service,
+    accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+    authenticationPrompt: { title },
+});
+
+// expo-secure-store accepts biometrics only, so a phone with just a PIN uses the keychain library.
+const VAULTS = {
+    biometric: {
+        store: (name, key, prompt) => SecureStore.setItemAsync(name, key, secureStoreOptions(name, prompt)),
+        release: (name, prompt) => SecureStore.getItemAsync(name, secureStoreOptions(name, prompt)),
+        discard: (name) => SecureStore.deleteItemAsync(name, secureStoreOptions(name)),
+    },
+    screen_lock: {
+        async store(name, key, prompt) {
+            const stored = await Keychain.setGenericPassword(name, key, {
+                ...keychainOptions(name, prompt),
+                accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+                securityLevel: Keychain.SECURITY_LEVEL?.SECURE_HARDWARE,
+                // Left to choose, the library may pick a storage that needs no authentication.
+                storage: Keychain.STORAGE_TYPE.AES_GCM,
+            });
+            if (!stored) throw new NoteError('copy_not_saved');
+        },
+        release: async (name, prompt) =>
+            (await Keychain.getGenericPassword(keychainOptions(name, prompt))).password,
+        discard: (service) => Keychain.resetGenericPassword({ service }),
+    },
+};
+
+/** The name of the vault for new keys. Rejects with the reason if this phone has none. */
+export async function chooseVault() {
+    const level = await getEnrolledLevelAsync();
+    if (level === SecurityLevel.NONE) throw new NoteError('copy_needs_lock');
+    if (level === SecurityLevel.BIOMETRIC_STRONG && SecureStore.canUseBiometricAuthentication())
+        return 'biometric';
+    if (Platform.OS === 'android' && Platform.Version < ANDROID_11)
+        throw new NoteError('copy_needs_biometrics');
+    return 'screen_lock';
+}
+
+export const storeKey = (vault, name, key, prompt) => VAULTS[vault].store(name, key, prompt);
+
+export async function releaseKey(vault, name, prompt) {
+    const key = await VAULTS[vault].release(name, prompt).catch((error) => {
+        throw new NoteError(
+            error.code === Keychain.ERROR_CODE.AUTH_INVALIDATED ? 'copy_key_lost' : 'copy_sealed',
+        );
+    });
+    if (!key) throw new NoteError('copy_key_lost');
+    return key;
+}
+
+export const discardKey = (vault, name) => VAULTS[vault].discard(name);

@@ -1,0 +1,37 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import NoteDetail from '../pages/notes/note_detail';
+import SavedCopy from '../pages/notes/saved_copy';
+import Licences from '../pages/settings/licences';
+import StatedLimits from '../pages/settings/stated_limits';
+import Share from '../pages/share/share';
+import Viewer from '../pages/viewer/viewer';
+import { useAppTheme } from '../theme_context';
+import HomeTabs from './home_tabs';
+import { hideWhenCovered } from './screen_layout';
+
+const Stack = createStackNavigator();
+
+export default function RootStack() {
+    const { dark, colors } = useAppTheme();
+    const base = dark ? DarkTheme : DefaultTheme;
+    return (
+        <NavigationContainer
+            theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+            documentTitle={{ enabled: false }}
+        >
+            <Stack.Navigator
+                screenLayout={hideWhenCovered}
+                screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+            >
+                <Stack.Screen name="Tabs" component={HomeTabs} />
+                <Stack.Screen name="Share" component={Share} />
+                <Stack.Screen name="NoteDetail" component={NoteDetail} />
+                <Stack.Screen name="SavedCopy" component={SavedCopy} />
+                <Stack.Screen name="Viewer" component={Viewer} />
+                <Stack.Screen name="StatedLimits" component={StatedLimits} />
+                <Stack.Screen name="Licences" component={Licences} />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

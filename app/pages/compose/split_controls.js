@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_SHARES, MIN_THRESHOLD } from '../../../protocol/limits.js';
+import { describeSplit } from '../../../protocol/read_wording.js';
+import AppText from '../../components/app_text';
+import LimitLines from '../../components/limit_lines';
+import Section from '../../components/section';
+import { useDraftField } from '../../state/draft_store';
+import Stepper from './stepper';
+
+export default function SplitControls() {
+    const { t } = useTranslation();
+    const total = useDraftField('total');
+    const threshold = useDraftField('threshold');
+
+    function changeTotal(next) {
+        threshold.onChange(Math.min(threshold.value, next));
+        total.onChange(next);
+    }
+
+    return (
+        <Section>
+            <AppText variant="heading" tone="accent" aria-live="polite">
+                {describeSplit(t, { threshold: threshold.value, total: total.value })}
+            </AppText>
+            <Stepper
+                label={t('compose.total')}
+                lessLabel={t('compose.total_less')}
+                moreLabel={t('compose.total_more')}
+                min={MIN_THRESHOLD}
+                max={MAX_SHARES}
+                value={total.value}
+                onChange={changeTotal}
+            />
+            <Stepper
+                label={t('compose.threshold')}
+                lessLabel={t('compose.threshold_less')}
+                moreLabel={t('compose.threshold_more')}
+                min={MIN_THRESHOLD}
+                max={total.value}
+                {...threshold}
+            />
+            <LimitLines lines={[t('limits.split_backup'), t('limits.split_collector')]} />
+        </Section>
+    );
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DRAFT_DEFAULTS } from '../../../protocol/draft.js';
+import ConfirmDialog from '../../components/confirm_dialog';
+import ExpiryPicker from '../../components/expiry_picker';
+import { setNoteExpiry } from '../../state/note_actions';
+
+export default function ExpiryDialog({ record, onClose }) {
+    const { t } = useTranslation();
+    const [seconds, setSeconds] = useState(DRAFT_DEFAULTS.expiresInSec);
+    return (
+        <ConfirmDialog
+            kind="primary"
+            title={t('detail.change_expiry')}
+            message={t('detail.change_expiry_message')}
+            confirmLabel={t('detail.change')}
+            onConfirm={() => setNoteExpiry(record, seconds)}
+            onClose={onClose}
+        >
+            <ExpiryPicker value={seconds} onChange={setSeconds} />
+        </ConfirmDialog>
+    );
+}

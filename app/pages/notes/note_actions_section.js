@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isFinished } from '../../../protocol/sent_note.js';
+import ActionRow from '../../components/action_row';
+import ConfirmDialog from '../../components/confirm_dialog';
+import ErrorNotice from '../../components/error_notice';
+import Section from '../../components/section';
+import { useAction } from '../../hooks/use_action';
+import { useHandoff } from '../../state/handoff_store';
+import { burnNote } from '../../state/note_actions';
+import { readCopy } from '../../state/saved_copies';
+import DeleteDialog from './delete_dialog';
+import ExpiryDialog from './expiry_dialog';
+
+export default function NoteActionsSection({ record, live }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { run, error } = useAction();
+    const [dialog, setDialog] = useState(null);
+    const close = () => setDialog(null);
+    // Only the server's word rules out a burn. This device's clock may be wrong.
+    const canBurn = !isFinished(record);
+
+    const openCopyIn = (screen) =>
+        run(async () => {
+            const content = await readCopy(record.savedCopyId);
+            useHandoff.setState({ outgoing: { ...content, noteId: record.id, fromCopy: true }, copy: null });
+            navigation.navigate(screen);
+        });
+
+    return (
+        <Section>
+            {record.savedCopyId && (
+                <>
+                    <ActionRow
+                        icon="fingerprint"
+                        label={t('detail.read_copy')}
+                        onPress={() => openCopyIn('SavedCopy')}
+                    />
+                    <ActionRow
+                        icon="qrcode"
+                        label={t('detail.show_link')}
+                        onPress={() => openCopyIn('Share')}
+                    />
+                    <ErrorNotice error={error} />
+                </>
+            )}
+            {live && (
+                <ActionRow
+                    icon="clock-edit"
+                    label={t('detail.change_expiry')}
+                    onPress={() => setDialog('expiry')}
+                />
+            )}
+            {canBurn && (
+                <ActionRow
+                    destructive
+                    icon="fire"
+                    label={t('detail.burn')}
+                    onPress={() => setDialog('burn')}
+                />
+            )}
+            <ActionRow
+                destructive
+                icon="delete"
+                label={t('detail.delete')}
+                onPress={() => setDialog('delete')}
+            />
+
+            {dialog === 'expiry' && <ExpiryDialog record={record} onClose={close} />}
+            {dialog === 'delete' && <DeleteDialog record={record} canBurn={canBurn} onClose={close} />}
+            {dialog === 'burn' && (
+                <ConfirmDialog
+                    title={t('detail.burn_title')}
+                    message={t('detail.burn_message')}
+                    confirmLabel={t('detail.burn_confirm')}
+                    onConfirm={() => burnNote(record)}
+                    onClose={close}
+                />
+            )}
+        </Section>
+    );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Tappable from '../../components/tappable';
+import { useStyles } from '../../theme_context';
+import NoteSummary from './note_summary';
+
+export default memo(function NoteCard({ record, now }) {
+    const navigation = useNavigation();
+    const styles = useStyles(createStyles);
+    return (
+        <Tappable
+            testID="note-card"
+            style={styles.card}
+            onPress={() => navigation.navigate('NoteDetail', { id: record.id })}
+        >
+            <NoteSummary record={record} now={now} />
+        </Tappable>
+    );
+});
+
+const createStyles = ({ colors, gutter, radius }) =>
+    StyleSheet.create({
+        card: { gap: 8, padding: gutter, borderRadius: radius.card, backgroundColor: colors.card },
+    });

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { toDeviceTime } from '../../../protocol/sent_note.js';
+import AppText from '../../components/app_text';
+import Hint from '../../components/hint';
+import Section from '../../components/section';
+import { formatTime } from '../../time_format';
+
+export default function NoteFacts({ record }) {
+    const { t } = useTranslation();
+    const at = (time) => time && formatTime(toDeviceTime(record, time));
+    const facts = {
+        created: at(record.createdAt),
+        opens: at(record.openAt),
+        expiry: at(record.expiresAt),
+        // The server forgets an expired note, so the absence of a receipt does not show that it went unread.
+        read_at: record.receipt && (at(record.receiptAt) ?? t('notes.receipt_awaited')),
+        server: record.serverUrl,
+    };
+    return (
+        <Section>
+            {Object.entries(facts)
+                .filter(([, value]) => value)
+                .map(([name, value]) => (
+                    <View key={name} accessible testID={name}>
+                        <Hint>{t(`detail.${name}`)}</Hint>
+                        <AppText>{value}</AppText>
+                    </View>
+                ))}
+        </Section>
+    );
+}

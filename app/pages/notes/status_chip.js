@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/app_text';
+import { useAppTheme } from '../../theme_context';
+
+const TONES = { active: 'accent', scheduled: 'caution', used_up: 'alert', burned: 'alert' };
+
+export default function StatusChip({ status }) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const tone = TONES[status];
+    return (
+        <AppText
+            variant="caption"
+            tone={tone ?? 'muted'}
+            style={[styles.chip, { backgroundColor: tone ? colors[`${tone}Tint`] : colors.inset }]}
+        >
+            {t(`status.${status === 'used_up' ? 'burned' : status}`)}
+        </AppText>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: { overflow: 'hidden', paddingHorizontal: 10, paddingVertical: 4, borderRadius: 8 },
+});

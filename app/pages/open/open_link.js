@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chooseNote } from '../../../protocol/choose_note.js';
+import { NoteError, toNoteError } from '../../../protocol/note_error.js';
+import Button from '../../components/button';
+import OfflineNotice from '../../components/offline_notice';
+import QrScanner from '../../components/qr_scanner';
+import Row from '../../components/row';
+import Screen from '../../components/screen';
+import Section from '../../components/section';
+import TextField from '../../components/text_field';
+import { pasteText } from '../../device/clipboard';
+import { setIncoming, useHandoff } from '../../state/handoff_store';
+
+export default function OpenLink({ navigation }) {
+    const { t } = useTranslation();
+    const incoming = useHandoff((handoff) => handoff.incoming);
+    const isFocused = useIsFocused();
+    const [error, setError] = useState(null);
+
+    function fill(text) {
+        setError(null);
+        setIncoming(text);
+    }
+
+    function accept(text) {
+        try {
+            chooseNote(text);
+            return true;
+        } catch (problem) {
+            setError(toNoteError(problem));
+            return false;
+        }
+    }
+
+    function takeScan(code) {
+        const isNoteLink = accept(code);
+        if (isNoteLink) fill(code);
+        return isNoteLink;
+    }
+
+    const paste = () => pasteText().then(fill, () => setError(new NoteError('paste_refused')));
+
+    return (
+        <Screen title={t('open.title')}>
+            <OfflineNotice />
+            <Section>
+                <TextField
+                    label={t('open.link')}
+                    hint={t('open.link_hint')}
+                    placeholder="https://…"
+                    variant="secret"
+                    lines={4}
+                    value={incoming}
+                    error={error}
+                    onChangeText={fill}
+                />
+                <Row>
+                    <Button
+                        shares
+                        kind="quiet"
+                        icon="content-paste"
+                        label={t('open.paste')}
+                        onPress={paste}
+                    />
+                    <Button
+                        shares
+                        icon="email-open"
+                        label={t('open.open')}
+                        onPress={() => accept(incoming) && navigation.navigate('Viewer')}
+                    />
+                </Row>
+            </Section>
+            {/* Leaving the tab turns the camera off. */}
+            <Section title={t('open.qr_title')}>{isFocused && <QrScanner onScanned={takeScan} />}</Section>
+        </Screen>
+    );
+}

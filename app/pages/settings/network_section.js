@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { NoteError } from '../../../protocol/note_error.js';
+import ChoiceChips from '../../components/choice_chips';
+import Hint from '../../components/hint';
+import NumberField from '../../components/number_field';
+import Section from '../../components/section';
+import TextField from '../../components/text_field';
+import { canUseProxy, parseProxyHost, parseProxyPort } from '../../device/proxy_route';
+import { useSetting } from '../../state/settings_store';
+import OrbotStatus from './orbot_status';
+
+export default function NetworkSection() {
+    const { t } = useTranslation();
+    const network = useSetting('network');
+    const host = useSetting('proxyHost');
+    const port = useSetting('proxyPort');
+    const routes = ['direct', 'tor', 'socks5'].map((value) => ({
+        value,
+        label: t(`network.${value}`),
+        disabled: value !== 'direct' && !canUseProxy(),
+    }));
+
+    return (
+        <Section title={t('network.title')}>
+            <ChoiceChips label={t('network.title')} options={routes} {...network} />
+            {!canUseProxy() && <Hint>{t('network.unavailable')}</Hint>}
+            {network.value === 'tor' && <OrbotStatus />}
+            {network.value === 'socks5' && (
+                <>
+                    <TextField
+                        label={t('network.host')}
+                        placeholder="127.0.0.1"
+                        inputMode="url"
+                        value={host.value}
+                        error={
+                            host.value !== '' && !parseProxyHost(host.value) && new NoteError('proxy_host')
+                        }
+                        onChangeText={host.onChange}
+                    />
+                    <NumberField
+                        label={t('network.port')}
+                        parse={parseProxyPort}
+                        error={!port.value && new NoteError('proxy_port')}
+                        {...port}
+                    />
+                </>
+            )}
+            {network.value !== 'direct' && <Hint>{t('network.isolation')}</Hint>}
+        </Section>
+    );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../protocol/translate.js';
+import ActionRow from '../../components/action_row';
+import AppText from '../../components/app_text';
+import ChoiceChips from '../../components/choice_chips';
+import Hint from '../../components/hint';
+import Screen from '../../components/screen';
+import Section from '../../components/section';
+import ServerSection from '../../components/server_section';
+import SwitchRow from '../../components/switch_row';
+import manifest from '../../package.json';
+import { useSetting } from '../../state/settings_store';
+import CopiesSection from './copies_section';
+import DefaultsSection from './defaults_section';
+import NetworkSection from './network_section';
+
+export default function SettingsPage({ navigation }) {
+    const { t } = useTranslation();
+    const languages = [
+        { value: 'auto', label: t('settings.system_language') },
+        ...Object.entries(LANGUAGES).map(([value, label]) => ({ value, label })),
+    ];
+    return (
+        <Screen title={t('tabs.settings')} gap={32}>
+            <ServerSection title={t('settings.server')} hint={t('settings.server_hint')} />
+            <DefaultsSection />
+            <NetworkSection />
+            <Section title={t('settings.appearance')}>
+                <SwitchRow label={t('settings.dark_theme')} {...useSetting('darkTheme')} />
+                <AppText>{t('settings.language')}</AppText>
+                <ChoiceChips label={t('settings.language')} options={languages} {...useSetting('locale')} />
+                <Hint>{t('settings.model_translated')}</Hint>
+            </Section>
+            <CopiesSection />
+            <Section title={t('settings.about')}>
+                <Hint>{t('settings.about_text', { version: manifest.version })}</Hint>
+                <ActionRow
+                    icon="shield-alert"
+                    label={t('settings.limits')}
+                    onPress={() => navigation.navigate('StatedLimits')}
+                />
+                <ActionRow
+                    icon="scale-balance"
+                    label={t('settings.licences')}
+                    onPress={() => navigation.navigate('Licences')}
+                />
+            </Section>
+        </Screen>
+    );
+}

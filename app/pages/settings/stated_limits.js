@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { LIMIT_GROUPS } from '../../../protocol/stated_limits.js';
+import AppText from '../../components/app_text';
+import Screen from '../../components/screen';
+import Section from '../../components/section';
+
+export default function StatedLimits({ navigation }) {
+    const { t } = useTranslation();
+    return (
+        <Screen title={t('settings.limits')} onBack={navigation.goBack}>
+            {Object.entries(LIMIT_GROUPS).map(([title, limits]) => (
+                <Section key={title} title={t(title)}>
+                    {limits.map((limit) => (
+                        <AppText key={limit}>{t(limit)}</AppText>
+                    ))}
+                </Section>
+            ))}
+        </Screen>
+    );
+}

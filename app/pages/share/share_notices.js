@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { currentStatus, isLive, toDeviceTime } from '../../../protocol/sent_note.js';
+import { browserReach } from '../../../protocol/server_address.js';
+import Button from '../../components/button';
+import Notice from '../../components/notice';
+import { useNow } from '../../hooks/use_now';
+import { saveOutgoingCopy } from '../../state/create_note';
+import { useHandoff } from '../../state/handoff_store';
+import { formatTime } from '../../time_format';
+
+export default function ShareNotices({ record, hasPassphrase }) {
+    const { t } = useTranslation();
+    const now = useNow(10_000);
+    const copy = useHandoff((handoff) => handoff.copy);
+    const reach = browserReach(record.serverUrl);
+    return (
+        <>
+            {hasPassphrase && <Notice>{t('share.separate_channel')}</Notice>}
+            {currentStatus(record, now) === 'scheduled' && (
+                <Notice>
+                    {t('share.scheduled', { time: formatTime(toDeviceTime(record, record.openAt)) })}
+                </Notice>
+            )}
+            {!isLive(record, now) && <Notice>{t('share.dead')}</Notice>}
+            {reach !== 'anywhere' && <Notice>{t(`share.reach_${reach}`)}</Notice>}
+            {copy === 'failed' && (
+                <>
+                    <Notice tone="alert">{t('errors.copy_not_saved')}</Notice>
+                    <Button kind="quiet" label={t('share.retry_copy')} onPress={saveOutgoingCopy} />
+                </>
+            )}
+        </>
+    );
+}

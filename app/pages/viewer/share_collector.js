@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/button';
+import Hint from '../../components/hint';
+import LinkHandover from '../../components/link_handover';
+import QrScanner from '../../components/qr_scanner';
+import Section from '../../components/section';
+import TextField from '../../components/text_field';
+
+export default function ShareCollector({ flow, ownLink, alerts }) {
+    const { t } = useTranslation();
+    const [typed, setTyped] = useState('');
+
+    async function add() {
+        if (await flow.addShares(typed)) setTyped('');
+    }
+
+    return (
+        <>
+            <Section title={t('read.collect_title')}>
+                <Hint>{t('read.collect_help')}</Hint>
+                <TextField
+                    label={t('read.share_link')}
+                    variant="secret"
+                    lines={3}
+                    value={typed}
+                    onChangeText={setTyped}
+                />
+                {alerts}
+                <Button icon="plus" label={t('read.add')} onPress={add} />
+                <QrScanner onScanned={(code) => flow.addShares(code, 'scanned')} />
+            </Section>
+            <Section title={t('read.pass_title')}>
+                <Hint>{t('read.pass_help')}</Hint>
+                <LinkHandover
+                    link={ownLink}
+                    copyKind="quiet"
+                    copyLabel={t('read.copy_own')}
+                    sendLabel={t('read.send_own')}
+                />
+            </Section>
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+// Each copy has a key of its own: one that the system discards takes no other copy with it.
+import { fromBase64, fromUtf8, joinBytes, toBase64, toUtf8 } from '../../protocol/bytes.js';
+import { KEY_BYTES } from '../../protocol/keys.js';
+import { IV_BYTES, aesGcm, randomBytes } from '../../protocol/primitives.js';
+import { crypto } from '../device/crypto';
+import { chooseVault, discardKey, releaseKey, storeKey } from '../device/key_vault';
+import i18n from '../i18n';
+import { listKeys, readEntry, removeEntry, writeEntry } from '../storage';
+import { changeRecord } from './notes_store';
+
+const PREFIX = 'copy:';
+const keyName = (id) => `copy.${id}`;
+
+/** `content` is `{ text, links, threshold, hasPassphrase }`. The copy takes the note's ID. */
+export async function saveCopy(id, content) {
+    const vault = await chooseVault();
+    const key = randomBytes(crypto, KEY_BYTES);
+    const iv = randomBytes(crypto, IV_BYTES);
+    const data = toUtf8(JSON.stringify(content));
+    const sealed = toBase64(
+        joinBytes(iv, await aesGcm(crypto, 'encrypt', { key, iv, additionalData: toUtf8(id), data })),
+    );
+
+    await storeKey(vault, keyName(id), toBase64(key), i18n.t('copies.save_prompt'));
+    await writeEntry(PREFIX + id, { id, noteId: id, vault, sealed, createdAt: new Date().toISOString() });
+    await changeRecord(id, { savedCopyId: id });
+}
+
+export async function readCopy(id) {
+    const copy = await readEntry(PREFIX + id);
+    const key = fromBase64(await releaseKey(copy.vault, keyName(id), i18n.t('copies.read_prompt')));
+    const sealed = fromBase64(copy.sealed);
+    const [iv, data] = [sealed.slice(0, IV_BYTES), sealed.slice(IV_BYTES)];
+    return JSON.parse(
+        fromUtf8(await aesGcm(crypto, 'decrypt', { key, iv, additionalData: toUtf8(id), data })),
+    );
+}
+
+export async function deleteCopy(id) {
+    const copy = await readEntry(PREFIX + id);
+    if (copy) await discardKey(copy.vault, keyName(id));
+    await changeRecord(id, { savedCopyId: null });
+    await removeEntry(PREFIX + id);
+}
+
+export async function wipeCopies() {
+    for (const key of await listKeys(PREFIX)) await deleteCopy(key.slice(PREFIX.length));
+}

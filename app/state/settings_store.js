@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+import { DRAFT_DEFAULTS } from '../../protocol/draft.js';
+import { readEntry, writeEntry } from '../storage';
+import { reportStorageFailure } from './toast_store';
+
+const KEY = 'settings';
+
+export const useSettings = create(() => ({
+    defaultMaxViews: DRAFT_DEFAULTS.maxViews,
+    defaultExpiryMin: DRAFT_DEFAULTS.expiresInSec / 60,
+    defaultOpenImmediately: DRAFT_DEFAULTS.openImmediately,
+    defaultAutoHideSec: DRAFT_DEFAULTS.autoHideSec,
+    defaultReceipt: DRAFT_DEFAULTS.receipt,
+    defaultSaveCopy: false,
+    serverUrl: '',
+    network: 'direct',
+    proxyHost: '',
+    proxyPort: 1080,
+    locale: 'auto',
+    darkTheme: true,
+    // Not stored. Until it is true, the route above is only a guess and must not be used.
+    loaded: false,
+}));
+
+export async function loadSettings() {
+    if (useSettings.getState().loaded) return;
+    const stored = await readEntry(KEY);
+    useSettings.setState((settings) => (settings.loaded ? settings : { ...stored, loaded: true }));
+}
+
+export function changeSettings(changes) {
+    useSettings.setState(changes);
+    const { loaded, ...settings } = useSettings.getState();
+    return writeEntry(KEY, settings).catch(reportStorageFailure);
+}
+
+/** `{ value, onChange }` for one setting. */
+export const useSetting = (name) => ({
+    value: useSettings((settings) => settings[name]),
+    onChange: (value) => changeSettings({ [name]: value }),
+});

@@ -1,0 +1,41 @@
+// node e2e/screenshots.js FOLDER [WIDTH] [dark|light] [LANGUAGE]: a picture of every screen and state.
+import { join } from 'node:path';
+import { launchChromium } from '../scripts/chromium.js';
+import { startTestServer } from '../server/testing/test_server.js';
+import { PHONE } from './testing/stage.js';
+import { tourApp, tourViewer } from './testing/tour.js';
+
+const [folder, width = PHONE.width, colorScheme = 'dark', language = 'en'] = process.argv.slice(2);
+const viewport = { ...PHONE, width: Number(width) };
+const [browser, server] = await Promise.all([launchChromium(), startTestServer()]);
+
+// The app scrolls inside the page, so the window is made as tall as its content.
+const hiddenHeight = () =>
+    Math.max(
+        ...[...document.querySelectorAll('html, div')]
+            .filter((node) => node.tagName === 'HTML' || getComputedStyle(node).overflowY === 'auto')
+            .map((node) => node.scrollHeight - node.clientHeight),
+    );
+
+try {
+    for (const tour of [tourViewer, tourApp]) {
+        const page = await browser.newPage({
+            viewport,
+            colorScheme,
+            locale: language,
+            permissions: ['clipboard-write'],
+        });
+        async function stop(name) {
+            await page.waitForTimeout(300);
+            await page.setViewportSize({
+                ...viewport,
+                height: viewport.height + (await page.evaluate(hiddenHeight)),
+            });
+            await page.screenshot({ path: join(folder, `${name}.png`) });
+            await page.setViewportSize(viewport);
+        }
+        await tour({ page, server: server.url, language, dark: colorScheme === 'dark', stop });
+    }
+} finally {
+    await Promise.all([browser.close(), server.close()]);
+}

@@ -1,0 +1,63 @@
+// What a person does on a page, by the names that they see or hear.
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+
+export const GONE = 'This note does not exist or is gone';
+
+export const control = (page, role, name) => page.getByRole(role, { name, exact: true });
+export const press = (page, name, role = 'button') => control(page, role, name).click();
+export const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+export const seeAlert = (page, text) => page.getByRole('alert').filter({ hasText: text }).first().waitFor();
+export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+/** The revealed note, in the viewer or the app. */
+export const note = (page) => page.locator('#note, [data-testid=note]');
+
+export async function reveal(page) {
+    await press(page, 'Reveal');
+    return note(page).textContent();
+}
+
+export async function enterPassphrase(page, passphrase) {
+    await field(page, 'Passphrase').fill(passphrase);
+    await field(page, 'Passphrase').press('Enter');
+}
+
+export async function addShares(page, text) {
+    await field(page, 'Share link').fill(text);
+    await press(page, 'Add');
+}
+
+export const screenshotQrCode = async (page) =>
+    PNG.sync.read(await page.getByRole('img', { name: 'QR code' }).screenshot());
+
+export const decodeQrCode = ({ data, width, height }) =>
+    jsQR(new Uint8ClampedArray(data), width, height, { inversionAttempts: 'dontInvert' });
+
+export const scanQrCode = async (page) => decodeQrCode(await screenshotQrCode(page)).data;
+
+export async function startNote(app, text, type) {
+    await press(app, 'New', 'tab');
+    if (type) await press(app, type, 'tab');
+    if (text) await field(app, 'Note').fill(text);
+}
+
+/** Presses Create, copies the link and goes back to Notes. */
+export async function finishNote(app) {
+    await press(app, 'Create');
+    await press(app, 'Copy');
+    await see(app, 'Copied');
+    const link = await clipboard(app);
+    await press(app, 'Done');
+    await app.getByTestId('note-card').first().waitFor();
+    return link;
+}
+
+export async function openInApp(app, text) {
+    await press(app, 'Open', 'tab');
+    await field(app, 'Link').fill(text);
+    await press(app, 'Open');
+}
+
+export const openDetail = (app) => app.getByTestId('note-card').first().click();

@@ -1,0 +1,157 @@
+// A walk through every screen and state, for the accessibility test and for screenshots. It works in any language.
+import { MESSAGES } from '../../protocol/locales/messages.js';
+import { sendNote } from '../../protocol/send_flow.js';
+import { createTranslator } from '../../protocol/translate.js';
+import { field, note, openDetail, press, see } from './actions.js';
+import { platformFor } from './stage.js';
+
+const TEXT = 'Wi-Fi: Lindenhof\nPassword: Il1O0-tq7!vx\n\nThe spare key is under the blue pot.';
+
+async function tourReading({ page, t, server, open, stop }) {
+    const draft = {
+        type: 'split',
+        threshold: 3,
+        total: 5,
+        text: TEXT,
+        passphrase: 'family',
+        receipt: true,
+        autoHideSec: 60,
+    };
+    const { links } = await sendNote(platformFor(server), draft);
+    const add = async (text) => {
+        await field(page, t('read.share_link')).fill(text);
+        await press(page, t('read.add'));
+    };
+    const unlock = async (passphrase) => {
+        await field(page, t('read.passphrase')).fill(passphrase);
+        await press(page, t('read.unlock'));
+    };
+
+    await open(links[1]);
+    await see(page, t('read.collect_title'));
+    await stop('shares');
+    await add(`${links[3]} ${links[1]}`);
+    await see(page, t('read.share_refused'));
+    await stop('share_refused');
+    await add(links[4]);
+    await unlock('wrong');
+    await see(page, t('errors.wrong_passphrase'));
+    await stop('passphrase');
+    await unlock('family');
+    await see(page, t('read.confirm_title'));
+    await stop('confirm');
+    await press(page, t('read.reveal'));
+    await note(page).waitFor();
+    await stop('revealed');
+    await page.clock.setSystemTime(Date.now() + 120_000);
+    await see(page, t('read.hidden_final'));
+    await stop('hidden');
+    await page.clock.setSystemTime(Date.now());
+    await open(links[0]);
+    await see(page, t('errors.gone'));
+    await stop('gone');
+    await open(
+        (await sendNote(platformFor(server), { text: TEXT })).links[0].replace(/#./, (start) =>
+            start === '#A' ? '#B' : '#A',
+        ),
+    );
+    await see(page, t('read.failed'));
+    await stop('damaged');
+}
+
+export async function tourViewer({ page, server, language = 'en', stop }) {
+    const t = createTranslator(language, MESSAGES[language]);
+    const open = (link) => page.goto('about:blank').then(() => page.goto(link));
+    await page.clock.install();
+    await tourReading({ page, t, server, open, stop: (name) => stop(`viewer_${name}`) });
+}
+
+async function tourSending({ page, t, stop }) {
+    const compose = async (type, label) => {
+        await press(page, t('tabs.new'), 'tab');
+        await press(page, t(`types.${type}`), 'tab');
+        await field(page, t('options.label')).fill(label);
+        if (type !== 'double') await field(page, t('compose.note')).fill(TEXT);
+    };
+
+    await compose('double', '');
+    await press(page, t('compose.create'));
+    await stop('new_double_errors');
+    await compose('simple', 'Wi-Fi for the guests');
+    await press(page, t('compose.generate'));
+    await press(page, t('options.receipt'), 'switch');
+    await stop('new_simple');
+    const held = {};
+    await page.route('**/notes', (route) => (held.route = route), { times: 1 });
+    await Promise.all([page.waitForRequest('**/notes'), press(page, t('compose.create'))]);
+    await stop('new_waiting');
+    await held.route.continue();
+    await see(page, t('share.not_kept'));
+    await stop('share');
+    await press(page, t('read.copy'));
+    await see(page, t('read.copied'));
+    await press(page, t('share.done'));
+
+    await compose('split', 'Recovery phrase, for the family in case of need');
+    for (const more of ['total', 'total', 'threshold']) await press(page, t(`compose.${more}_more`));
+    await press(page, '3', 'radio');
+    await press(page, t('options.custom'), 'radio');
+    await press(page, t('options.schedule'), 'switch');
+    await stop('new_split');
+    await press(page, t('compose.create'));
+    await press(page, t('share.handed_over'), 'switch');
+    await press(page, t('share.next'));
+    await stop('share_split');
+    await press(page, t('share.done'));
+    await stop('share_leave');
+    await press(page, t('common.leave'));
+}
+
+async function tourManaging({ page, t, stop }) {
+    await openDetail(page);
+    await stop('detail');
+    for (const action of ['change_expiry', 'delete', 'burn']) {
+        await press(page, t(`detail.${action}`));
+        await stop(`detail_${action}`);
+        await press(page, t(action === 'burn' ? 'detail.burn_confirm' : 'common.cancel'));
+    }
+    await see(page, t('notes.fate_burned'));
+    await press(page, t('common.back'));
+    await stop('notes');
+    await press(page, t('tabs.settings'), 'tab');
+    await press(page, t('settings.test'));
+    await page.getByRole('alert').waitFor();
+    await stop('settings');
+    for (const name of ['limits', 'licences']) {
+        await press(page, t(`settings.${name}`));
+        await stop(name);
+        await press(page, t('common.back'));
+    }
+}
+
+export async function tourApp({ page, server, language = 'en', dark = true, stop: stopAt }) {
+    const t = createTranslator(language, MESSAGES[language]);
+    const stop = (name) => stopAt(`app_${name}`);
+    await page.clock.install();
+    await page.goto(`${server}/`);
+    if (!dark) {
+        await press(page, t('tabs.settings'), 'tab');
+        await press(page, t('settings.dark_theme'), 'switch');
+        await press(page, t('tabs.notes'), 'tab');
+    }
+    await see(page, t('notes.empty'));
+    await stop('empty');
+    await tourSending({ page, t, stop });
+    await tourManaging({ page, t, stop });
+    await press(page, t('tabs.open'), 'tab');
+    await stop('open');
+
+    let isReading = false;
+    async function open(link) {
+        if (isReading) await press(page, t('common.back'));
+        isReading = true;
+        await field(page, t('open.link')).fill(link);
+        await press(page, t('open.open'));
+    }
+    await tourReading({ page, t, server, open, stop });
+}

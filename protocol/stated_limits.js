@@ -1,0 +1,17 @@
+// Which limits there are. Their words are in the locales, and every interface and the README use those.
+
+export const STATED_LIMITS = ['limits.link', 'limits.copy', 'limits.future'];
+
+/** Every limit, under the key of its heading. */
+export const LIMIT_GROUPS = {
+    'settings.limits_always': STATED_LIMITS,
+    'settings.limits_reading': [
+        'limits.viewer',
+        'limits.connection',
+        'limits.receipt',
+        'limits.open_immediately',
+    ],
+    'read.passphrase': ['limits.guessing', 'limits.offline_guessing'],
+    'types.double': ['limits.double_strength', 'limits.double_shared'],
+    'types.split': ['limits.split_backup', 'limits.split_collector', 'limits.split_copy'],
+};

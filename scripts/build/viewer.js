@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { build, transform } from 'esbuild';
+import subsetFont from 'subset-font';
+import { MESSAGES } from '../../protocol/locales/messages.js';
+import { inRoot } from '../workspace.js';
+import { writeCompressed } from './compress.js';
+
+const BROWSERS = ['chrome100', 'firefox102', 'safari15.4'];
+const read = (path) => readFileSync(inRoot(path), 'utf8');
+const hashSource = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+
+async function buildScript(language) {
+    const { default: messages } = await import(`../../protocol/locales/reading/${language}.js`);
+    const { outputFiles } = await build({
+        entryPoints: [inRoot('viewer/main.js')],
+        define: { LANGUAGE: JSON.stringify(language), MESSAGES: JSON.stringify(messages) },
+        bundle: true,
+        minify: true,
+        write: false,
+        charset: 'utf8',
+        legalComments: 'none',
+        target: BROWSERS,
+    });
+    return outputFiles[0].text.trim();
+}
+
+// Some systems' monospace fonts draw these alike. The app's font supplies just them, at the same width.
+async function buildLookalikesFont() {
+    const file = createRequire(inRoot('app/index.js')).resolve(
+        '@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf',
+    );
+    const font = await subsetFont(readFileSync(file), 'Il1O0', {
+        targetFormat: 'woff2',
+        noHinting: true,
+        keepFeatures: [],
+    });
+    return `@font-face{font-family:Lookalikes;src:url(data:font/woff2;base64,${font.toString('base64')})}`;
+}
+
+async function buildStyle() {
+    const { dark, light } = JSON.parse(read('app/palette.json'));
+    const declare = (colors) =>
+        `:root{${Object.entries(colors)
+            .map(([name, value]) => `--${name}:${value}`)
+            .join(';')}}`;
+    const css = `${declare(dark)}@media(prefers-color-scheme:light){${declare(light)}}${await buildLookalikesFont()}${read('viewer/style.css')}`;
+    return (await transform(css, { loader: 'css', minify: true, target: BROWSERS })).code.trim();
+}
+
+async function buildPage(language, style) {
+    const script = await buildScript(language);
+    const policy = [
+        "default-src 'none'",
+        `script-src ${hashSource(script)}`,
+        `style-src ${hashSource(style)}`,
+        "connect-src 'self'",
+        'img-src data:',
+        'font-src data:',
+        "base-uri 'none'",
+        "form-action 'none'",
+        "require-trusted-types-for 'script'",
+    ].join('; ');
+
+    await writeCompressed(
+        inRoot(language === 'en' ? 'dist/viewer.html' : `dist/viewer.${language}.html`),
+        read('viewer/page.html')
+            .replace(/>\s+</g, '><')
+            .replace('%LANGUAGE%', language)
+            .replace('%POLICY%', policy)
+            .replace('<!-- style -->', () => `<style>${style}</style>`)
+            .replace('<!-- script -->', () => `<script>${script}</script>`),
+    );
+}
+
+const style = await buildStyle();
+await Promise.all(Object.keys(MESSAGES).map((language) => buildPage(language, style)));
