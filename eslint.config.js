@@ -43,5 +43,5 @@ export default [
         },
     },
     { files: ['app/**/*.test.js', 'app/testing/**'], languageOptions: { globals: globals.jest } },
-    { files: TESTS, rules: { 'max-lines': 'off' } },
+    { files: [...TESTS, 'protocol/locales/**'], rules: { 'max-lines': 'off' } },
 ];

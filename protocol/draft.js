@@ -34,6 +34,14 @@ export const DRAFT_DEFAULTS = {
     label: '',
 };
 
+/** The `{ text, passphrase }` pairs that the draft's type uses. */
+export const listParts = (draft) => (draft.type === 'double' ? draft.compartments : [draft]);
+
+export const listPassphrases = (draft) =>
+    listParts(draft)
+        .map((part) => part.passphrase)
+        .filter(Boolean);
+
 const isBetween = (value, min, max) => Number.isInteger(value) && min <= value && value <= max;
 const problemUnless = (holds, code, details) => (holds ? null : new NoteError(code, details));
 

@@ -1,5 +1,6 @@
 import { compartmentRoom, sealFourSlots, sealOneSlot } from './blob.js';
 import { sameBytes, toBase64, toBase64Url } from './bytes.js';
+import { listParts, listPassphrases } from './draft.js';
 import { KEY_BYTES, SALT_BYTES, deriveNoteId, deriveNoteKey, derivePassKey, proveKey } from './keys.js';
 import { FORMAT_VERSION } from './limits.js';
 import { findLinks, formatKeyLink, formatShareLink } from './links.js';
@@ -18,7 +19,8 @@ async function makeShareLinks(crypto, { server, id, key, threshold, total }) {
     return links;
 }
 
-async function sealBlob(crypto, { draft, id, key, salt, parts, passKeys }) {
+async function sealBlob(crypto, { draft, id, key, salt, passKeys }) {
+    const parts = listParts(draft);
     const compartments = await Promise.all(
         parts.map(async ({ text }, at) => ({
             text,
@@ -39,10 +41,8 @@ export async function sealNote(crypto, draft, server) {
     const salt = randomBytes(crypto, SALT_BYTES);
     const id = await deriveNoteId(crypto, manageToken);
 
-    const parts = draft.type === 'double' ? draft.compartments : [draft];
-    const passphrases = parts.map((part) => part.passphrase).filter(Boolean);
     const passKeys = await Promise.all(
-        passphrases.map((passphrase) => derivePassKey(crypto, passphrase, salt)),
+        listPassphrases(draft).map((passphrase) => derivePassKey(crypto, passphrase, salt)),
     );
     const locked = passKeys.length > 0 ? await buildLock(crypto, { key, salt, passKeys }) : null;
 
@@ -58,7 +58,7 @@ export async function sealNote(crypto, draft, server) {
             keyHash: (await proveKey(crypto, key, locked?.lock)).keyHash,
             lock: locked && toBase64Url(locked.lock),
             passHash: locked && toBase64Url(locked.passHash),
-            ciphertext: toBase64(await sealBlob(crypto, { draft, id, key, salt, parts, passKeys })),
+            ciphertext: toBase64(await sealBlob(crypto, { draft, id, key, salt, passKeys })),
         },
     };
 }

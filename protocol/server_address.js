@@ -31,7 +31,8 @@ export function normalizeServerAddress(typed) {
     const hasScheme = text.includes('://');
     const url = parseUrl(hasScheme ? text : `https://${text}`);
     const hostname = url.hostname.toLowerCase();
-    if (/\s/.test(text) || !/^https?:$/.test(url.protocol) || url.username || url.password) {
+    const isMistyped = /\s/.test(text) || /^https?$/.test(hostname);
+    if (isMistyped || !/^https?:$/.test(url.protocol) || url.username || url.password) {
         throw new NoteError('bad_address');
     }
     if (!hasScheme && allowsPlainHttp(hostname)) return normalizeServerAddress(`http://${text}`);

@@ -28,7 +28,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled = fal
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, paddingVertical: 4 },
     words: { flex: 1 },
     control: Platform.select({ web: { height: 26 }, default: {} }),
     disabled: { opacity: 0.45 },

@@ -1,4 +1,4 @@
-import { findDraftProblems } from '../../protocol/draft.js';
+import { findDraftProblems, listPassphrases } from '../../protocol/draft.js';
 import { toNoteError } from '../../protocol/note_error.js';
 import { sendNote } from '../../protocol/send_flow.js';
 import { chooseVault } from '../device/key_vault';
@@ -11,7 +11,7 @@ import { saveCopy } from './saved_copies';
 /** A cancelled prompt leaves the links on the Share screen, which offers to try again. */
 export async function saveOutgoingCopy() {
     const { outgoing } = useHandoff.getState();
-    const { noteId, ...content } = outgoing;
+    const { noteId, passphrases, ...content } = outgoing;
     useHandoff.setState({ copy: 'saving' });
     const copy = await saveCopy(noteId, content).then(
         () => 'saved',
@@ -26,6 +26,7 @@ const wantsCopy = async ({ type, saveCopy }) =>
 async function sendDraft(draft) {
     const { links, record } = await sendNote(platformFor(currentServer()), draft);
     const keepsCopy = await wantsCopy(draft);
+    const passphrases = listPassphrases(draft);
     await addRecord(record);
     useHandoff.setState({
         copy: null,
@@ -34,7 +35,8 @@ async function sendDraft(draft) {
             text: keepsCopy ? draft.text : null,
             links,
             threshold: draft.type === 'split' ? draft.threshold : 1,
-            hasPassphrase: draft.type === 'double' || draft.passphrase !== '',
+            hasPassphrase: passphrases.length > 0,
+            passphrases,
         },
     });
     if (keepsCopy) saveOutgoingCopy();

@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 
 /**
- * `outgoing`: `{ noteId, text, links, threshold, hasPassphrase, fromCopy }`, for Share and Saved copy.
+ * `outgoing`: `{ noteId, text, links, threshold, hasPassphrase, passphrases, fromCopy }`, for Share and Saved copy.
  * `copy`: whether the outgoing note's copy is 'saving', 'saved' or 'failed'; null if none is wanted.
  * `incoming`: the text in Open's field, for Viewer.
  */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/button';
 import PassphraseField from '../../components/passphrase_field';
 import SecretText from '../../components/secret_text';
-import Hint from '../../components/hint';
+
 import { generatePassphrase } from '../../passphrase_generator';
 
 // Longer than this, a passphrase no longer fits the field on a small phone.
@@ -29,7 +29,7 @@ export default function NewPassphrase({ label, value, onChange, error }) {
                 onChangeText={onChange}
             />
             {shown && value.length > FITTING_LENGTH && <SecretText>{value}</SecretText>}
-            {value !== '' && <Hint>{t('compose.remember_passphrase')}</Hint>}
+
             <Button kind="quiet" icon="dice-5" label={t('compose.generate')} onPress={generate} />
         </>
     );

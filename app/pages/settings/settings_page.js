@@ -22,7 +22,7 @@ export default function SettingsPage({ navigation }) {
     ];
     return (
         <Screen title={t('tabs.settings')} gap={32}>
-            <ServerSection title={t('settings.server')} hint={t('settings.server_hint')} />
+            <ServerSection hint={t('settings.server_hint')} />
             <DefaultsSection />
             <NetworkSection />
             <Section title={t('settings.appearance')}>

@@ -1,25 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { browserReach } from '../../../protocol/server_address.js';
 import { STATED_LIMITS } from '../../../protocol/stated_limits.js';
 import Button from '../../components/button';
 import Hint from '../../components/hint';
 import LeaveGuard from '../../components/leave_guard';
 import LimitLines from '../../components/limit_lines';
 import LinkHandover from '../../components/link_handover';
+import Notice from '../../components/notice';
 import Screen from '../../components/screen';
 import Section from '../../components/section';
 import CaptureShield from '../../device/capture_shield';
 import { useOutgoing } from '../../hooks/use_outgoing';
 import { useRecord } from '../../state/notes_store';
 import { findLeaveWarning } from './leave_warning';
+import PassphraseReminder from './passphrase_reminder';
 import ShareNotices from './share_notices';
 import SplitHandover from './split_handover';
 
 export default function Share({ navigation }) {
     const { t } = useTranslation();
-    const { noteId, links, threshold, hasPassphrase, fromCopy } = useOutgoing();
+    const { noteId, links, threshold, hasPassphrase, passphrases = [], fromCopy } = useOutgoing();
     const record = useRecord(noteId);
     const [handedOver, setHandedOver] = useState([]);
+    const reach = browserReach(record.serverUrl);
     const isKept = record.savedCopyId !== null;
     const warning = isKept
         ? null
@@ -52,6 +56,8 @@ export default function Share({ navigation }) {
                     <LinkHandover link={links[0]} onHandedOver={() => mark(1, true)} />
                 </Section>
             )}
+            {passphrases.length > 0 && <PassphraseReminder passphrases={passphrases} />}
+            {reach !== 'anywhere' && <Notice>{t(`share.reach_${reach}`)}</Notice>}
             <Hint>{t(isKept ? 'share.kept' : 'share.not_kept')}</Hint>
             <LimitLines lines={STATED_LIMITS.map((key) => t(key))} />
             <LeaveGuard warning={warning} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { currentStatus, isLive, toDeviceTime } from '../../../protocol/sent_note.js';
-import { browserReach } from '../../../protocol/server_address.js';
+
 import Button from '../../components/button';
 import Notice from '../../components/notice';
 import { useNow } from '../../hooks/use_now';
@@ -12,7 +12,7 @@ export default function ShareNotices({ record, hasPassphrase }) {
     const { t } = useTranslation();
     const now = useNow(10_000);
     const copy = useHandoff((handoff) => handoff.copy);
-    const reach = browserReach(record.serverUrl);
+
     return (
         <>
             {hasPassphrase && <Notice>{t('share.separate_channel')}</Notice>}
@@ -22,7 +22,7 @@ export default function ShareNotices({ record, hasPassphrase }) {
                 </Notice>
             )}
             {!isLive(record, now) && <Notice>{t('share.dead')}</Notice>}
-            {reach !== 'anywhere' && <Notice>{t(`share.reach_${reach}`)}</Notice>}
+
             {copy === 'failed' && (
                 <>
                     <Notice tone="alert">{t('errors.copy_not_saved')}</Notice>

@@ -69,7 +69,7 @@ export default {
         count: 'The sender always sees how many views were used.',
         connection: 'A connection lost while opening can use up the view.',
         split_collector: 'Whoever combines the shares uses a view and then holds the whole key.',
-        viewer: 'In a browser, the server supplies the code, so a hostile server could read the key. The phone app and the command line do not have this weakness.',
+        viewer: 'In a browser, the server supplies the code, so a hostile server could read the key.',
     },
     errors: {
         gone: 'This note does not exist or is gone',
