@@ -9,8 +9,11 @@ const ERASED = { burned: true, size: 0, ciphertext: null, lock: null, passHash: 
 
 const isoTime = (time) => (time === null ? null : new Date(time).toISOString());
 const isScheduled = (note, now) => note.openAt !== null && now < note.openAt;
-const isReadable = (note, now) => note !== null && !note.burned && !isScheduled(note, now);
+const opensTooLate = (openAt, expiresAt) => openAt !== null && openAt >= expiresAt;
+const isLive = (note, now) => note !== null && now < note.expiresAt;
 const isManagedBy = (note, manageHash) => note !== null && note.manageHash === manageHash;
+
+export const isReadable = (note, now) => isLive(note, now) && !note.burned && !isScheduled(note, now);
 
 function createdReply(status, { id, expiresAt, openAt }) {
     return { status, body: { id, expiresAt: isoTime(expiresAt), openAt: isoTime(openAt) } };
@@ -54,10 +57,10 @@ function create(existing, { id, manageHash, upload, now }, hasRoomFor) {
     if (openAt !== null && openAt < now + MIN_OPEN_DELAY_SEC * 1000) {
         return { reply: invalid('openAt', 'must be at least 1 minute ahead') };
     }
-    if (openAt !== null && openAt >= expiresAt) {
+    if (opensTooLate(openAt, expiresAt)) {
         return { reply: invalid('openAt', 'must be before the expiry that expiresInSec gives') };
     }
-    const size = Buffer.byteLength(upload.ciphertext, 'base64');
+    const size = upload.ciphertext.length;
     const note = {
         id,
         manageHash,
@@ -113,7 +116,8 @@ function reveal(note, command) {
 
     const isResent = attempt !== null && attempt === note.attempt;
     const views = isResent ? note.views : note.views + 1;
-    const reply = { status: 200, body: { ciphertext: note.ciphertext, views, maxViews: note.maxViews } };
+    const ciphertext = note.ciphertext.toString('base64');
+    const reply = { status: 200, body: { ciphertext, views, maxViews: note.maxViews } };
     if (isResent) return { reply, update: proof.update };
 
     const counted = { views, attempt, readAt: note.receipt ? (note.readAt ?? now) : null };
@@ -128,7 +132,7 @@ function changeExpiry(note, { manageHash, expiry, now }) {
     if (!isManagedBy(note, manageHash) || note.burned) return { reply: GONE };
     if (expiry.refusal) return { reply: expiry.refusal };
     const update = { expiresAt: now + expiry.value.expiresInSec * 1000 };
-    if (isScheduled(note, update.expiresAt) || note.openAt === update.expiresAt) {
+    if (opensTooLate(note.openAt, update.expiresAt)) {
         return { reply: invalid('expiresInSec', 'must end after openAt') };
     }
     return { reply: statusReply({ ...note, ...update }, now), update };
@@ -147,6 +151,5 @@ const RULES = { create, describe, reveal, status, changeExpiry, burn };
  * An `insert` replaces an expired note of the same ID. Only `reveal` reads `note.ciphertext`.
  */
 export function decide(stored, command, hasRoomFor) {
-    const note = stored && command.now < stored.expiresAt ? stored : null;
-    return RULES[command.rule](note, command, hasRoomFor);
+    return RULES[command.rule](isLive(stored, command.now) ? stored : null, command, hasRoomFor);
 }

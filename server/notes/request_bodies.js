@@ -34,10 +34,13 @@ const uploadSchema = z.object({
     autoHideSec: z.literal(AUTO_HIDE_SECONDS).nullable(),
 });
 
-const scratch = Buffer.alloc(MAX_CIPHERTEXT_BYTES);
-
-// Node's decoder skips what it does not understand. A round trip finds that, and is faster than a pattern.
-const isBase64 = (text) => scratch.toString('base64', 0, scratch.write(text, 'base64')) === text;
+/** Null unless `text` is canonical base64. The bytes get memory of their own, which can move to another thread. */
+function decodeBase64(text, byteCount) {
+    const bytes = Buffer.allocUnsafeSlow(byteCount);
+    // Node's decoder skips what it does not understand. A round trip finds that, and is faster than a pattern.
+    const isCanonical = bytes.write(text, 'base64') === byteCount && bytes.toString('base64') === text;
+    return isCanonical ? bytes : null;
+}
 
 function parse(schema, text = '') {
     let json;
@@ -56,13 +59,14 @@ function parse(schema, text = '') {
 export const parseExpiry = (text) => parse(expirySchema, text);
 
 export function parseUpload(text) {
-    const parsed = parse(uploadSchema, text);
-    if (parsed.refusal) return parsed;
-    const { ciphertext, lock, passHash } = parsed.value;
-    if (Buffer.byteLength(ciphertext, 'base64') > MAX_CIPHERTEXT_BYTES) return { refusal: TOO_LARGE };
-    if (!isBase64(ciphertext)) return { refusal: invalid('ciphertext', 'expected padded, standard base64') };
-    if ((lock === null) !== (passHash === null)) {
+    const { value: upload, refusal } = parse(uploadSchema, text);
+    if (refusal) return { refusal };
+    const size = Buffer.byteLength(upload.ciphertext, 'base64');
+    if (size > MAX_CIPHERTEXT_BYTES) return { refusal: TOO_LARGE };
+    upload.ciphertext = decodeBase64(upload.ciphertext, size);
+    if (!upload.ciphertext) return { refusal: invalid('ciphertext', 'expected padded, standard base64') };
+    if ((upload.lock === null) !== (upload.passHash === null)) {
         return { refusal: invalid('lock and passHash', 'expected both or neither') };
     }
-    return parsed;
+    return { value: upload };
 }

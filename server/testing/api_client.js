@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { Agent, request } from 'node:http';
+import http from 'node:http';
+import https from 'node:https';
 
 const sha256 = (...parts) => createHash('sha256').update(Buffer.concat(parts)).digest();
 const text = (bytes) => bytes.toString('base64url');
@@ -32,27 +33,18 @@ export function draftNote({ bytes = 300, locked = false, ...fields } = {}) {
     };
 }
 
-const agent = new Agent({ keepAlive: true });
-
 /** Like the fake's transport, over a real connection. The path is sent exactly as it is written. */
-export function httpTransport({ url, method, headers = {}, body, encoding = 'utf8' }) {
-    const [, origin, path] = /^(http:\/\/[^/]+)(.*)$/s.exec(url);
-    const length = body === undefined ? {} : { 'content-length': Buffer.byteLength(body) };
+export function httpTransport({ url, method, headers = {}, body, encoding = 'utf8', ca }) {
+    const [, origin, path] = /^(https?:\/\/[^/]+)(.*)$/s.exec(url);
+    const { request } = origin.startsWith('https:') ? https : http;
     return new Promise((resolve, reject) => {
-        const outgoing = request(
-            origin,
-            { path, method, agent, headers: { ...headers, ...length } },
-            (reply) => {
-                const { statusCode: status, headers } = reply;
-                reply.toArray().then((chunks) => {
-                    resolve({
-                        status,
-                        headers: { ...headers },
-                        body: Buffer.concat(chunks).toString(encoding),
-                    });
-                }, reject);
-            },
-        );
+        const outgoing = request(origin, { path, method, headers, ca }, (reply) => {
+            reply.toArray().then((chunks) => {
+                const received = Buffer.concat(chunks).toString(encoding);
+                resolve({ status: reply.statusCode, headers: { ...reply.headers }, body: received });
+            }, reject);
+        });
+        if (body !== undefined) outgoing.setHeader('content-length', Buffer.byteLength(body));
         outgoing.on('error', reject).end(body);
     });
 }

@@ -15,8 +15,7 @@ const lowerCaseNames = (headers = {}) =>
  *
  * `switches.refusal` is `{ status, body, headers }`. A body that is a string is sent as it is, like a proxy's page.
  */
-export function createFakeServer({ maxStorageBytes } = {}) {
-    const clock = createTestClock();
+export function createFakeServer({ maxStorageBytes, clock = createTestClock() } = {}) {
     const switches = { delayMs: 0, offline: false, refusal: null };
     const requests = [];
     const routes = createApiRoutes(createMemoryStore(maxStorageBytes), clock);

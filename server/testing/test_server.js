@@ -1,14 +1,14 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { readSettings } from '../settings.js';
 import { startServer } from '../start_server.js';
+import { makeTempFolder } from './temp_folder.js';
 import { createTestClock } from './test_clock.js';
 
 /** A real server on a free loopback port and a temporary SQLite file. `options` go to `startServer`. */
 export async function startTestServer(envOverrides = {}, options = {}) {
-    const folder = await mkdtemp(join(tmpdir(), 'secret-note-'));
+    const folder = await makeTempFolder();
     const databasePath = join(folder, 'notes.sqlite');
     const clock = options.clock ?? createTestClock();
     const settings = readSettings({ PORT: '0', DATABASE_URL: `sqlite:${databasePath}`, ...envOverrides });

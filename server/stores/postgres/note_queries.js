@@ -16,7 +16,6 @@ const SWEEP = `DELETE FROM notes WHERE id IN
 
 async function selectNote(client, name, text, id) {
     const [note = null] = (await client.query({ name, text, values: [id] })).rows;
-    if (note?.ciphertext) note.ciphertext = note.ciphertext.toString('base64');
     return note;
 }
 
@@ -30,7 +29,7 @@ export const lockNote = (client, id, withCiphertext) =>
 
 /** False if a note with this ID exists. */
 export async function insertNote(client, note) {
-    const values = [...SMALL_FIELDS.map((field) => note[field]), Buffer.from(note.ciphertext, 'base64')];
+    const values = FIELDS.map((field) => note[field]);
     return (await client.query({ name: 'insert', text: INSERT, values })).rowCount === 1;
 }
 

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 import { logFailure } from '../../log.js';
-import { decide } from '../../notes/note_rules.js';
+import { decide, isReadable } from '../../notes/note_rules.js';
 import { FULL, GONE } from '../../notes/replies.js';
 import { footprint } from '../storage_cap.js';
 import { migrate } from './migrate.js';
@@ -82,13 +82,14 @@ export async function openStore({ url }, maxStorageBytes) {
 
     async function run(command) {
         const note = await queries.peekAtNote(pool, command.id);
-        const { reply, insert, update } = decide(note, command, hasRoomFor);
-        if (insert && !note) return (await insertNote(pool, insert)) ? reply : run(command);
-
         // Even a right passphrase queues for the lock, or it could overtake the wrong guesses sent with it.
-        const needsLock =
-            insert || update || command.rule === 'reveal' || typeof command.passHash === 'string';
-        if (reply === GONE || !needsLock) return reply;
+        if (command.rule === 'reveal' || typeof command.passHash === 'string') {
+            if (!isReadable(note, command.now)) return GONE;
+        } else {
+            const { reply, insert, update } = decide(note, command, hasRoomFor);
+            if (!insert && !update) return reply;
+            if (!note) return (await insertNote(pool, insert)) ? reply : run(command);
+        }
         return (await inTransaction(pool, (client) => runLocked(client, command))) ?? run(command);
     }
 

@@ -1,6 +1,3 @@
-// Three cells fill a page, and one holds a note of up to about 1,250 characters.
-const CELL_BYTES = 1344;
-
 /**
  * Keeps secrets in cells of one size, which are appended or overwritten but never deleted.
  *
@@ -8,30 +5,36 @@ const CELL_BYTES = 1344;
  * page's unused space. `secure_delete` does not clear such a copy when that row is deleted in its turn. A cell
  * never moves, so zeroing it erases the only copy in the database file.
  */
-export function openCellTable(db) {
-    const append = db.prepare('INSERT INTO cells (bytes) VALUES (?)');
-    const overwrite = db.prepare('UPDATE cells SET bytes = ? WHERE cell = ?');
-    const select = db.prepare('SELECT bytes FROM cells WHERE cell = ?').pluck();
-    const firstVacant = db.prepare('SELECT cell FROM vacant_cells ORDER BY cell LIMIT ?').pluck();
-    const occupyUpTo = db.prepare('DELETE FROM vacant_cells WHERE cell <= ?');
-    const vacate = db.prepare('INSERT INTO vacant_cells (cell) VALUES (?)');
-    const zeros = Buffer.alloc(CELL_BYTES);
+export function openCellTable(db, table, cellBytes) {
+    const append = db.prepare(`INSERT INTO ${table} (bytes) VALUES (?)`);
+    const overwrite = db.prepare(`UPDATE ${table} SET bytes = ? WHERE cell = ?`);
+    const select = db.prepare(`SELECT bytes FROM ${table} WHERE cell = ?`).pluck();
+    const firstVacant = db.prepare(`SELECT cell FROM vacant_${table} ORDER BY cell LIMIT 1`).pluck();
+    const occupy = db.prepare(`DELETE FROM vacant_${table} WHERE cell = ?`);
+    const vacate = db.prepare(`INSERT INTO vacant_${table} (cell) VALUES (?)`);
+    const zeros = Buffer.alloc(cellBytes);
+    const padded = Buffer.alloc(cellBytes);
+
+    function writeCell(part) {
+        const bytes = part.length === cellBytes ? part : padded;
+        if (bytes === padded) padded.fill(0, part.length).set(part);
+        const cell = firstVacant.get();
+        if (cell === undefined) return append.run(bytes).lastInsertRowid;
+        occupy.run(cell);
+        overwrite.run(bytes, cell);
+        return cell;
+    }
 
     return {
         /** Gives the numbers of the cells that now hold `bytes`. */
         write(bytes) {
-            const count = Math.ceil(bytes.length / CELL_BYTES);
-            const padded = Buffer.concat([bytes], count * CELL_BYTES);
-            const cells = firstVacant.all(count);
-            if (cells.length > 0) occupyUpTo.run(cells.at(-1));
-            for (let index = 0; index < count; index++) {
-                const part = padded.subarray(index * CELL_BYTES, (index + 1) * CELL_BYTES);
-                if (index < cells.length) overwrite.run(part, cells[index]);
-                else cells.push(append.run(part).lastInsertRowid);
+            const cells = [];
+            for (let start = 0; start < bytes.length; start += cellBytes) {
+                cells.push(writeCell(bytes.subarray(start, start + cellBytes)));
             }
             return cells;
         },
-        read: (cells) => Buffer.concat(cells.map((cell) => select.get(cell))),
+        read: (cells) => cells.map((cell) => select.get(cell)),
         erase(cells) {
             for (const cell of cells) {
                 overwrite.run(zeros, cell);

@@ -2,7 +2,9 @@ import { parentPort, receiveMessageOnPort, workerData } from 'node:worker_thread
 
 import { openNoteDatabase } from './note_database.js';
 
-const UPKEEP_EVERY_MS = 1000;
+const TIDY_EVERY_MS = 250;
+// Beyond this a commit saves little more, and its senders would all wait, and then all return, at once.
+const COMMIT_BYTES = 512 * 1024;
 
 function open() {
     try {
@@ -14,20 +16,25 @@ function open() {
 }
 
 const database = open();
-const upkeep = setInterval(database.upkeep, UPKEEP_EVERY_MS);
+const tidying = setInterval(database.tidy, TIDY_EVERY_MS);
+
+const uploadedBytes = (jobs) => jobs.reduce((bytes, job) => bytes + (job.upload?.ciphertext.length ?? 0), 0);
 
 // Whatever arrived during the previous commit shares the next one. Results go back in the order of the jobs.
-parentPort.on('message', (first) => {
+parentPort.on('message', async (first) => {
     const jobs = [];
     let message = first;
     while (Array.isArray(message)) {
         jobs.push(...message);
-        message = receiveMessageOnPort(parentPort)?.message;
+        message = uploadedBytes(jobs) < COMMIT_BYTES && receiveMessageOnPort(parentPort)?.message;
     }
     if (jobs.length > 0) parentPort.postMessage(database.runTogether(jobs));
+    // An unbroken stream of messages keeps the timer from firing.
+    database.tidy();
+
     if (message === 'close') {
-        clearInterval(upkeep);
-        database.close();
+        clearInterval(tidying);
+        await database.close();
         parentPort.close();
     }
 });

@@ -1,25 +1,44 @@
 import { decide } from '../../notes/note_rules.js';
+import { FULL } from '../../notes/replies.js';
 import { footprint } from '../storage_cap.js';
+import { isOutOfSpace, startDiskUpkeep } from './disk_upkeep.js';
 import { openNoteTable } from './note_table.js';
 import { openDatabase } from './open_database.js';
 
+/** The database thread's side of the store. A job is a command for the note rules, or `{ sweep }`. */
 export function openNoteDatabase(path, maxStorageBytes) {
-    const db = openDatabase(path);
+    const { db, close } = openDatabase(path);
     const notes = openNoteTable(db);
-    const hasRoomFor = (note) => notes.storedBytes() + footprint(note) <= maxStorageBytes;
+    const upkeep = startDiskUpkeep(db);
+    let storedBytes = notes.countStoredBytes();
+
+    const hasRoomFor = (note) => upkeep.hasRoom() && storedBytes + footprint(note) <= maxStorageBytes;
+
+    function remove(note) {
+        notes.remove(note);
+        storedBytes -= footprint(note);
+        upkeep.finishErasing();
+    }
 
     function sweep({ now, limit }) {
-        const expired = notes.expired(now, limit);
-        expired.forEach(notes.remove);
+        const expired = notes.findExpired(now, limit);
+        expired.forEach(remove);
         return expired.length;
     }
 
     function runCommand(command) {
         const note = notes.find(command.id);
         const { reply, insert, update } = decide(note, command, hasRoomFor);
-        if (insert && note) notes.remove(note);
-        if (insert) notes.insert(insert);
+        if (insert) {
+            if (note) remove(note);
+            notes.insert(insert);
+            storedBytes += footprint(insert);
+        }
         if (update) notes.update(note, update);
+        if (update?.burned) {
+            storedBytes -= note.size;
+            upkeep.finishErasing();
+        }
         return reply;
     }
 
@@ -27,13 +46,20 @@ export function openNoteDatabase(path, maxStorageBytes) {
         jobs.map((job) => ({ value: job.sweep ? sweep(job.sweep) : runCommand(job) })),
     );
 
-    function runTogether(jobs) {
+    /** One commit for all the jobs. If it fails, each gets its own, so that only the one at fault fails. */
+    function runTogether(jobs, isRetry = false) {
+        const bytesBefore = storedBytes;
         try {
             return commit(jobs);
         } catch (error) {
-            return jobs.length > 1 ? jobs.flatMap((job) => runTogether([job])) : [{ failure: error.code }];
+            storedBytes = bytesBefore;
+            const isFull = isOutOfSpace(error);
+            if (isFull) upkeep.makeRoom(error);
+            if (jobs.length > 1) return jobs.flatMap((job) => runTogether([job]));
+            if (isFull && !isRetry) return runTogether(jobs, true);
+            return [isFull && !jobs[0].sweep ? { value: FULL } : { failure: error.code ?? error.name }];
         }
     }
 
-    return { runTogether, upkeep: () => db.pragma('wal_checkpoint(TRUNCATE)'), close: () => db.close() };
+    return { runTogether, tidy: upkeep.tidy, close: () => upkeep.stop().then(close) };
 }

@@ -1,66 +1,96 @@
-import { LOCK_BYTES } from '../../../protocol/limits.js';
 import { columnOf, ROW_FIELDS } from '../schema.js';
-import { footprint, NOTE_OVERHEAD_BYTES } from '../storage_cap.js';
-import { openCellTable } from './cell_table.js';
+import { NOTE_OVERHEAD_BYTES } from '../storage_cap.js';
+import { openSecretCells } from './secret_cells.js';
 
-const FIELDS = [...ROW_FIELDS, 'locked', 'cells'];
-const FLAGS = ['needsPassphrase', 'openImmediately', 'receipt', 'burned', 'locked'];
+const FIELDS = [...ROW_FIELDS, 'cells'];
+const FLAGS = ['needsPassphrase', 'openImmediately', 'receipt', 'burned'];
 const COLUMNS = FIELDS.map(columnOf).join(', ');
 
-// A note's cells hold its lock and passHash, if it has them, and then its ciphertext.
-const LOCK_AND_HASH_BYTES = LOCK_BYTES + 32;
+/**
+ * IDs are random, so an index of them on disk would cost every new note a page write of its own, and more as it
+ * grows. This one is a table in memory, rebuilt at each start, which still takes part in transactions.
+ * It holds only the start of each ID: the note's row decides.
+ */
+const ID_INDEX = `
+    PRAGMA temp.page_size = 2048;
+    CREATE TEMP TABLE ids (prefix TEXT, row_number INTEGER, PRIMARY KEY (prefix, row_number)) WITHOUT ROWID;
+    INSERT INTO ids SELECT substr(id, 1, 5), row_number FROM notes;`;
+const prefixOf = (id) => id.slice(0, 5);
 
 const toColumn = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
 export function openNoteTable(db) {
-    const cellTable = openCellTable(db);
-    const select = db.prepare(`SELECT ${COLUMNS}, row_number FROM notes WHERE id = ?`).raw();
+    db.exec(ID_INDEX);
+    const secrets = openSecretCells(db);
+    const select = db
+        .prepare(
+            `SELECT ${COLUMNS}, row_number FROM ids CROSS JOIN notes USING (row_number) WHERE prefix = ? AND id = ?`,
+        )
+        .raw();
+    const selectExpired = db
+        .prepare(`SELECT ${COLUMNS}, row_number FROM notes WHERE expires_at <= ? LIMIT ?`)
+        .raw();
     const insertRow = db.prepare(`INSERT INTO notes (${COLUMNS}) VALUES (${FIELDS.map(() => '?')})`);
     const deleteRow = db.prepare('DELETE FROM notes WHERE row_number = ?');
-    const expired = db.prepare('SELECT id FROM notes WHERE expires_at <= ? LIMIT ?').pluck();
-    let storedBytes = db.prepare('SELECT total(size + ?) FROM notes').pluck().get(NOTE_OVERHEAD_BYTES);
+    const insertId = db.prepare('INSERT OR IGNORE INTO ids VALUES (?, ?)');
+    const deleteId = db.prepare('DELETE FROM ids WHERE prefix = ? AND row_number = ?');
+    const updates = new Map();
 
-    function find(id) {
-        const row = select.get(id);
-        if (!row) return null;
-        const note = Object.fromEntries(FIELDS.map((field, index) => [field, row[index]]));
-        for (const flag of FLAGS) note[flag] = note[flag] === 1;
-        note.rowNumber = row.at(-1);
-        const bytes = cellTable.read(JSON.parse(note.cells));
-        const start = note.locked ? LOCK_AND_HASH_BYTES : 0;
-        note.lock = note.locked ? bytes.toString('base64url', 0, LOCK_BYTES) : null;
-        note.passHash = note.locked ? bytes.toString('base64url', LOCK_BYTES, start) : null;
-        note.ciphertext = bytes.toString('base64', start, start + note.size);
-        return note;
+    /** Its secrets are read on demand, so a note that is refused as gone takes no longer for being large. */
+    class StoredNote {
+        #lockAndHash;
+
+        constructor(row) {
+            FIELDS.forEach((field, index) => (this[field] = row[index]));
+            for (const flag of FLAGS) this[flag] = this[flag] === 1;
+            this.rowNumber = row[FIELDS.length];
+        }
+        get ciphertext() {
+            return secrets.readCiphertext(this);
+        }
+        get lock() {
+            return (this.#lockAndHash ??= secrets.readLock(this))[0];
+        }
+        get passHash() {
+            return (this.#lockAndHash ??= secrets.readLock(this))[1];
+        }
     }
 
-    function remove(note) {
-        cellTable.erase(JSON.parse(note.cells));
-        deleteRow.run(note.rowNumber);
-        storedBytes -= footprint(note);
+    // Naming only the columns that change leaves the expiry index alone when a view is counted.
+    function updateStatement(fields) {
+        const key = fields.join();
+        if (!updates.has(key)) {
+            const assignments = fields.map((field) => `${columnOf(field)} = ?`);
+            updates.set(key, db.prepare(`UPDATE notes SET ${assignments}, cells = ? WHERE row_number = ?`));
+        }
+        return updates.get(key);
     }
 
     return {
-        find,
-        remove,
-        storedBytes: () => storedBytes,
-        expired: (now, limit) => expired.all(now, limit).map(find),
+        countStoredBytes: () =>
+            db.prepare('SELECT total(size + ?) FROM notes').pluck().get(NOTE_OVERHEAD_BYTES),
+        find(id) {
+            const row = select.get(prefixOf(id), id);
+            return row ? new StoredNote(row) : null;
+        },
+        findExpired: (now, limit) => selectExpired.all(now, limit).map((row) => new StoredNote(row)),
         insert(note) {
-            const parts = [note.lock ?? '', note.passHash ?? '', note.ciphertext];
-            const cells = cellTable.write(Buffer.concat(parts.map((part) => Buffer.from(part, 'base64'))));
-            const row = ROW_FIELDS.map((field) => toColumn(note[field]));
-            insertRow.run(...row, toColumn(note.lock !== null), JSON.stringify(cells));
-            storedBytes += footprint(note);
+            const values = ROW_FIELDS.map((field) => toColumn(note[field]));
+            insertId.run(prefixOf(note.id), insertRow.run(...values, secrets.write(note)).lastInsertRowid);
         },
         update(note, update) {
-            const next = { ...note, ...update };
-            if (update.burned) {
-                cellTable.erase(JSON.parse(note.cells));
-                Object.assign(next, { cells: '[]', locked: false });
-                storedBytes -= note.size;
-            }
+            const fields = Object.keys(update).filter((field) => ROW_FIELDS.includes(field));
+            const cells = update.burned ? secrets.erase(note) : note.cells;
+            updateStatement(fields).run(
+                ...fields.map((field) => toColumn(update[field])),
+                cells,
+                note.rowNumber,
+            );
+        },
+        remove(note) {
+            secrets.erase(note);
             deleteRow.run(note.rowNumber);
-            insertRow.run(FIELDS.map((field) => toColumn(next[field])));
+            deleteId.run(prefixOf(note.id), note.rowNumber);
         },
     };
 }

@@ -1,4 +1,4 @@
-import { chmodSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, realpathSync, statSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 import Database from 'better-sqlite3';
@@ -6,6 +6,11 @@ import Database from 'better-sqlite3';
 import { pendingMigrations } from '../schema.js';
 
 export const OWNER_ONLY = 0o600;
+export const PAGE_BYTES = 16_384;
+
+const OTHER_SERVER_WAIT_MS = 2000;
+// Every request waits this long, once a second, while another program keeps the log from being emptied.
+const OTHER_READER_WAIT_MS = 100;
 
 const MIGRATIONS = [
     `CREATE TABLE notes (
@@ -29,42 +34,70 @@ const MIGRATIONS = [
         burned INTEGER NOT NULL,
         wrong_tries INTEGER NOT NULL,
         next_try_at INTEGER,
-        locked INTEGER NOT NULL,
         cells TEXT NOT NULL
     ) STRICT;
-    CREATE UNIQUE INDEX notes_by_id ON notes (id);
     CREATE INDEX notes_by_expiry ON notes (expires_at);
-    CREATE TABLE cells (cell INTEGER PRIMARY KEY, bytes BLOB NOT NULL) STRICT;
-    CREATE TABLE vacant_cells (cell INTEGER PRIMARY KEY) STRICT;`,
+    CREATE TABLE small_cells (cell INTEGER PRIMARY KEY, bytes BLOB NOT NULL) STRICT;
+    CREATE TABLE large_cells (cell INTEGER PRIMARY KEY, bytes BLOB NOT NULL) STRICT;
+    CREATE TABLE vacant_small_cells (cell INTEGER PRIMARY KEY) STRICT;
+    CREATE TABLE vacant_large_cells (cell INTEGER PRIMARY KEY) STRICT;`,
 ];
 
 // SQLite gives its log and index the permissions of the database, so that file comes first.
 function makePrivate(path) {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
     if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: OWNER_ONLY });
+    if (!statSync(path).isFile()) throw new Error(`${path} is not a file.`);
     for (const file of [path, `${path}-wal`, `${path}-shm`].filter(existsSync)) chmodSync(file, OWNER_ONLY);
+}
+
+/**
+ * A second server would not find the first one's notes in its index. The lock is on a file of its own, so that
+ * other programs can still read the database, and it ends with the process, however that ends.
+ */
+function lockOutOtherServers(path) {
+    const lockPath = `${realpathSync(path)}-lock`;
+    makePrivate(lockPath);
+    const lock = new Database(lockPath, { timeout: OTHER_SERVER_WAIT_MS });
+    try {
+        return lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
+    } catch (error) {
+        lock.close();
+        if (error.code !== 'SQLITE_BUSY') throw error;
+        throw new Error('another server is using this SQLite file. Only PostgreSQL can be shared.');
+    }
+}
+
+export const connect = (path) =>
+    new Database(path, { fileMustExist: true, timeout: OTHER_READER_WAIT_MS }).exec(`
+        PRAGMA synchronous = FULL;
+        PRAGMA fullfsync = ON;
+        PRAGMA secure_delete = ON;
+        PRAGMA temp_store = MEMORY;
+        PRAGMA cache_size = -2048;
+    `);
+
+function migrate(db) {
+    const migrations = pendingMigrations(MIGRATIONS, db.pragma('user_version', { simple: true }));
+    db.exec(`PRAGMA page_size = ${PAGE_BYTES}; PRAGMA journal_mode = WAL;`);
+    if (migrations.length === 0) return;
+    db.transaction(() => db.exec(`${migrations.join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`))();
 }
 
 export function openDatabase(path) {
     makePrivate(path);
-    const db = new Database(path);
+    const lock = lockOutOtherServers(path);
+    let db;
+    function close() {
+        db?.close();
+        lock.close();
+    }
     try {
-        const migrations = pendingMigrations(MIGRATIONS, db.pragma('user_version', { simple: true }));
-        db.exec(`
-            PRAGMA journal_mode = WAL;
-            PRAGMA synchronous = FULL;
-            PRAGMA fullfsync = ON;
-            PRAGMA secure_delete = ON;
-            PRAGMA temp_store = MEMORY;
-            PRAGMA cache_size = -4096;
-        `);
-        if (migrations.length > 0) {
-            const script = `${migrations.join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`;
-            db.transaction(() => db.exec(script)).immediate();
-        }
-        return db;
+        db = connect(path);
+        migrate(db);
+        return { db, close };
     } catch (error) {
-        db.close();
+        close();
         throw error;
     }
 }

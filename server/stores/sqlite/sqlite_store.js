@@ -1,17 +1,13 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+
+import { closeThread, startThread } from './start_thread.js';
 
 // Handing work over in small lots lets the database thread write while this one still parses requests.
 const LOT_SIZE = 16;
 
 /** The event loop's side of the store. SQLite runs in a thread of its own, so a commit holds up no request. */
 export async function openStore({ path }, maxStorageBytes) {
-    const thread = new Worker(new URL('./database_thread.js', import.meta.url), {
-        workerData: { path, maxStorageBytes },
-        execArgv: [],
-        resourceLimits: { maxYoungGenerationSizeMb: 6 },
-    });
-    // A later error of the thread has no listener and ends the process, which cannot serve without it.
+    const thread = startThread('./database_thread.js', { path, maxStorageBytes });
     await once(thread, 'message');
 
     const waiting = [];
@@ -41,10 +37,9 @@ export async function openStore({ path }, maxStorageBytes) {
     return {
         run: submit,
         sweep: (now, limit) => submit({ sweep: { now, limit } }),
-        async close() {
+        close() {
             send();
-            thread.postMessage('close');
-            await once(thread, 'exit');
+            return closeThread(thread);
         },
     };
 }

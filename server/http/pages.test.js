@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+
+import { createApi, httpTransport, randomId } from '../testing/api_client.js';
+import { APP_POLICY, BUILT_FILES, VIEWER_POLICY, writeBuiltPages } from '../testing/built_pages.js';
+import { makeTempFolder } from '../testing/temp_folder.js';
+import { createStillClock } from '../testing/test_clock.js';
+import { startTestServer } from '../testing/test_server.js';
+
+describe('the pages', () => {
+    let distFolder, server, api;
+    const get = (path, headers) => api.call('GET', path, headers);
+
+    before(async () => {
+        distFolder = await makeTempFolder();
+        await writeBuiltPages(distFolder);
+        server = await startTestServer({}, { distFolder, clock: createStillClock(0) });
+        api = createApi(server.url);
+    });
+    after(() => server.close().then(() => rm(distFolder, { recursive: true })));
+
+    it('include one viewer for anything after /n/, and loading it spends no view', async () => {
+        const note = await api.add({ openImmediately: true });
+        const expected = await get(`/n/${randomId()}`);
+        assert.deepEqual([expected.status, expected.body], [200, BUILT_FILES['viewer.html']]);
+        for (const noise of [
+            '',
+            '%23KEY',
+            '/?fbclid=x',
+            ').',
+            '%',
+            '%zz%c0',
+            '/../x',
+            '//',
+            '/meta',
+            'x'.repeat(5000),
+        ]) {
+            assert.deepEqual(await get(`/n/${note.id}${noise}`), expected, noise);
+            const head = await api.call('HEAD', `/n/${note.id}${noise}`);
+            assert.deepEqual([head.status, head.body], [200, '']);
+        }
+        assert.equal((await api.meta(note)).json.views, 0);
+    });
+
+    it('carry their own policy, and forbid referrers, frames, indexing and caching', async () => {
+        for (const [path, policy] of [
+            ['/n/x', VIEWER_POLICY],
+            ['/?utm=1', APP_POLICY],
+            ['/index.html', APP_POLICY],
+        ]) {
+            const { headers } = await get(path);
+            const expected = {
+                'content-security-policy': `${policy}; frame-ancestors 'none'`,
+                'content-type': 'text/html; charset=utf-8',
+                'referrer-policy': 'no-referrer',
+                'x-frame-options': 'DENY',
+                'x-robots-tag': 'noindex, nofollow, noarchive',
+                'x-content-type-options': 'nosniff',
+                'cache-control': 'no-store',
+                date: 'Thu, 01 Jan 1970 00:00:00 GMT',
+            };
+            assert.deepEqual(headers, { ...headers, ...expected });
+        }
+    });
+
+    it('are sent in the best encoding that the client accepts', async () => {
+        const files = {
+            '/n/x': 'viewer.html',
+            '/': 'web/index.html',
+            '/static/app-0123abcd.js': 'web/static/app-0123abcd.js',
+        };
+        const encodings = [
+            ['gzip, deflate, br, zstd', 'br', brotliDecompressSync],
+            ['gzip, br;q=0', 'gzip', gunzipSync],
+            ['identity', undefined, (bytes) => bytes],
+        ];
+        for (const [path, name] of Object.entries(files)) {
+            for (const [accepted, encoding, decode] of encodings) {
+                const request = {
+                    url: server.url + path,
+                    headers: { 'accept-encoding': accepted },
+                    encoding: 'hex',
+                };
+                const { headers, body } = await httpTransport(request);
+                assert.equal(headers['content-encoding'], encoding);
+                assert.match(headers.vary, /accept-encoding/i);
+                assert.match(headers['content-type'], name.endsWith('.js') ? /javascript/ : /html/);
+                assert.equal(decode(Buffer.from(body, 'hex')).toString(), BUILT_FILES[name]);
+            }
+        }
+    });
+
+    it('have assets that are cached for good only if their name has a hash', async () => {
+        const font = await get('/assets/%40fonts/icons.4567cdef.ttf', { 'accept-encoding': 'br' });
+        assert.deepEqual([font.body, font.headers['cache-control']], ['font', 'max-age=31536000, immutable']);
+        assert.equal((await get('/favicon.ico')).headers['cache-control'], 'max-age=86400');
+    });
+
+    it('expose nothing else, and no failure is cached', async () => {
+        for (const path of [
+            '/missing.js',
+            '/static',
+            '/static/',
+            '/../viewer.html',
+            '/%2e%2e/viewer.html',
+            '//etc/passwd',
+        ]) {
+            const { status, headers } = await get(path, { 'accept-encoding': 'br' });
+            assert.ok(status === 400 || status === 404, `${path} gave ${status}`);
+            assert.deepEqual(
+                [headers['cache-control'], headers['content-encoding']],
+                ['no-store', undefined],
+            );
+        }
+    });
+
+    it('ask for the build when it is missing, while the API works', async (t) => {
+        const unbuilt = await startTestServer({}, { distFolder: join(distFolder, 'missing') });
+        t.after(unbuilt.close);
+        const unbuiltApi = createApi(unbuilt.url);
+        for (const path of ['/', `/n/${(await unbuiltApi.add()).id}`]) {
+            const { status, body } = await unbuiltApi.call('GET', path);
+            assert.equal(status, 503);
+            assert.match(body, /npm run build/);
+        }
+    });
+});

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { it } from 'node:test';
+
+import { readSettings, SETTINGS } from './settings.js';
+
+it('listens on loopback, limits the rate and trusts no proxy unless told otherwise', () => {
+    assert.deepEqual(readSettings({ PORT: '' }), {
+        host: '127.0.0.1',
+        port: 8080,
+        database: { kind: 'sqlite', path: 'data/notes.sqlite' },
+        rateLimit: 3000,
+        trustProxy: false,
+        maxStorageBytes: 4 * 2 ** 30,
+    });
+});
+
+it('reads each form of database address and proxy list', () => {
+    for (const address of ['sqlite:/var/my notes.db', 'sqlite:///var/my notes.db']) {
+        assert.equal(readSettings({ DATABASE_URL: address }).database.path, '/var/my notes.db');
+    }
+    assert.equal(readSettings({ DATABASE_URL: 'postgresql://db/notes' }).database.kind, 'postgres');
+    const { trustProxy } = readSettings({ TRUST_PROXY: 'loopback, 10.0.0.0/8,fd00::1' });
+    assert.deepEqual(trustProxy, ['loopback', '10.0.0.0/8', 'fd00::1']);
+});
+
+it('names a bad setting without quoting it', () => {
+    const badValues = {
+        HOST: ['http://localhost', 'localhost:80'],
+        PORT: ['eighty', '65536', '-1', '80.5'],
+        DATABASE_URL: ['mysql://me:hunter2@db/notes', 'notes.db', 'sqlite::memory:', 'sqlite://notes.db'],
+        RATE_LIMIT: ['off', '-5'],
+        TRUST_PROXY: ['true', '10.0.0.0/33', '0.0.0.0/0', 'loopback,,'],
+        MAX_STORAGE_MB: ['1GB', '0.5'],
+    };
+    for (const { name } of SETTINGS) {
+        for (const value of badValues[name]) {
+            const isHelpful = ({ message }) => message.startsWith(`${name} must`) && !message.includes(value);
+            assert.throws(() => readSettings({ [name]: value }), isHelpful, value);
+        }
+    }
+});
+
+it('has every setting in the manual', () => {
+    const manual = readFileSync(new URL('../docs/self_hosting.md', import.meta.url), 'utf8');
+    for (const setting of SETTINGS)
+        assert.match(manual, new RegExp(`\\| \`${setting.name}\` .*${setting.default}`));
+});

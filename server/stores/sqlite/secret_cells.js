@@ -1,0 +1,43 @@
+import { openCellTable } from './cell_table.js';
+
+// One large cell or twelve small ones fill a page. These sizes are part of the schema.
+const LARGE_CELL_BYTES = 16_320;
+const SMALL_CELL_BYTES = 1344;
+
+const NO_SECRETS = '[[],[],[]]';
+
+/**
+ * A note's ciphertext, lock and passHash, which burning erases. The note's row holds only `cells`, the JSON list
+ * of where they are: the ciphertext's large cells, the small cells for its remainder, and the lock's cell.
+ */
+export function openSecretCells(db) {
+    const large = openCellTable(db, 'large_cells', LARGE_CELL_BYTES);
+    const small = openCellTable(db, 'small_cells', SMALL_CELL_BYTES);
+
+    return {
+        write({ ciphertext, lock, passHash }) {
+            const split = ciphertext.length - (ciphertext.length % LARGE_CELL_BYTES);
+            return JSON.stringify([
+                large.write(ciphertext.subarray(0, split)),
+                small.write(ciphertext.subarray(split)),
+                lock === null ? [] : small.write(Buffer.from(`${lock}.${passHash}.`)),
+            ]);
+        },
+        readCiphertext({ cells, size }) {
+            const [bulk, remainder] = JSON.parse(cells);
+            return Buffer.concat([...large.read(bulk), ...small.read(remainder)], size);
+        },
+        /** Gives `[lock, passHash]`. */
+        readLock({ cells }) {
+            const [bytes] = small.read(JSON.parse(cells)[2]);
+            return bytes ? bytes.toString().split('.', 2) : [null, null];
+        },
+        /** Gives the note's new `cells`. */
+        erase({ cells }) {
+            const [bulk, remainder, lock] = JSON.parse(cells);
+            large.erase(bulk);
+            small.erase([...remainder, ...lock]);
+            return NO_SECRETS;
+        },
+    };
+}

@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+/** An error in the thread that nobody listens for ends the process, which could not serve without it. */
+export const startThread = (name, workerData) =>
+    new Worker(new URL(name, import.meta.url), {
+        workerData,
+        execArgv: [],
+        resourceLimits: { maxYoungGenerationSizeMb: 3 },
+    });
+
+export async function closeThread(thread) {
+    thread.postMessage('close');
+    await once(thread, 'exit');
+}
