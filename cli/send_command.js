@@ -1,8 +1,9 @@
 import { DRAFT_DEFAULTS, findDraftProblems } from '../protocol/draft.js';
 import { NoteError } from '../protocol/note_error.js';
-import { describeError } from '../protocol/read_wording.js';
+import { describeError, describeSplit } from '../protocol/read_wording.js';
 import { sendNote } from '../protocol/send_flow.js';
 import { normalizeServerAddress } from '../protocol/server_address.js';
+import { STATED_LIMITS } from '../protocol/stated_limits.js';
 import { usageError } from './command_error.js';
 import { PASSPHRASE_VARIABLE, SERVER_VARIABLE } from './environment.js';
 import { formatLines, print, tell } from './output.js';
@@ -62,9 +63,9 @@ async function readPassphrase(env) {
 const describeSent = ({ threshold, total, passphrase }, { type, maxViews, expiresAt }) =>
     [
         `${t('read.views_left', { count: maxViews })} ${t('read.expires', { time: formatTime(expiresAt) })}`,
-        type === 'split' && `${t('read.split_rule', { threshold, total })} ${t('limits.split_backup')}`,
+        type === 'split' && `${describeSplit(t, { threshold, total })} ${t('limits.split_backup')}`,
         passphrase && 'Send the passphrase through another channel.',
-        ...['link', 'copy', 'future'].map((limit) => t(`limits.${limit}`)),
+        ...STATED_LIMITS.map((key) => t(key)),
     ].filter(Boolean);
 
 async function send(options, env) {
