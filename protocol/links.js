@@ -42,6 +42,19 @@ function parseLink(candidate) {
     };
 }
 
+// A host with no scheme is a link of its own, or the rest of one that was broken in two.
+function restoreScheme(match, separator, host, offset, text) {
+    const before = text.slice(0, offset) + separator;
+    const unfinished = before
+        .replace(GAPS, '')
+        .split(/https?:\/\//i)
+        .slice(1)
+        .at(-1);
+    if (unfinished === undefined || unfinished.includes('#')) return `${separator}https://${host}`;
+    // After "https://a.example and ", joining would invent a server. The "?" makes the link count as damaged.
+    return /\.\w/.test(unfinished) && /[^\s>] +$/.test(before) ? `?${host}` : match;
+}
+
 export const MAX_PASTE_LENGTH = 20_000;
 
 /**
@@ -49,8 +62,8 @@ export const MAX_PASTE_LENGTH = 20_000;
  * or with neither when it is damaged. `keyExposed` means that the "#" was encoded, so a browser sent the key along.
  */
 export function findLinks(pasted) {
-    const hasScheme = /https?:\/\//i.test(pasted.replace(GAPS, ''));
-    return (hasScheme ? pasted : pasted.replace(BARE_HOST, '$1https://$2'))
+    return pasted
+        .replace(BARE_HOST, restoreScheme)
         .replace(GAPS, '')
         .split(/(?=https?:\/\/)/i)
         .filter((candidate) => /^https?:\/\/[^#]*\/n\//i.test(candidate))

@@ -60,7 +60,7 @@ test('a line break anywhere changes nothing', () => {
         fc.property(
             link,
             fc.nat(),
-            fc.constantFrom('\n', '\r\n', ' ', '\n> > ', '\u00ad'),
+            fc.constantFrom('\n', '\r\n', ' \n ', '\n> > ', '\u00ad'),
             ({ text, parsed }, seed, gap) => {
                 const at = seed % text.length;
                 assert.deepEqual(findLinks(text.slice(0, at) + gap + text.slice(at)), [parsed]);
@@ -123,6 +123,14 @@ test('a link that lost its scheme is taken as HTTPS', () => {
     assert.equal(chooseNote(`here: notes.example/sub/n/${ID}#${KEY}`).server, 'https://notes.example/sub');
 });
 
+test('a link that lost its scheme is also found after a whole one', () => {
+    const pasted = `https://a.example/n/${ID}#${SHARE} b.example/n/${ID}#${SHARE}`;
+    assert.deepEqual(
+        findLinks(pasted).map((found) => found.server),
+        ['https://a.example', 'https://b.example'],
+    );
+});
+
 test('a share is taken without the rest of its link', () => {
     assert.deepEqual(
         findShares(`mine is ${SHARE}.`).map((found) => found.share.x),
@@ -138,6 +146,7 @@ for (const [pasted, code] of [
     [`https://notes.example@elsewhere.example/n/${ID}#${KEY}`, 'bad_address'],
     [`https://a.example/n/${ID}#${KEY} https://a.example/n/${'Q'.repeat(22)}#${KEY}`, 'several_notes'],
     ['a'.repeat(20_001), 'paste_too_long'],
+    [`see https://other.example and notes.example/n/${ID}#${KEY}`, 'damaged_link'],
 ]) {
     test(`${code}: ${pasted.slice(0, 60)}`, () => assert.throws(() => chooseNote(pasted), { code }));
 }

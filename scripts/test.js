@@ -1,7 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { exportApp } from './expo_export.js';
+import { exportPhoneBundles } from './expo_export.js';
 import { ensureInstalled } from './install.js';
 import { listFiles, runNode, runNpm } from './workspace.js';
 
@@ -12,10 +9,9 @@ await import('./build.js');
 runNpm(['run', 'lint']);
 runNpm(['test', '--workspace', 'app']);
 
-// The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
-const folder = mkdtempSync(join(tmpdir(), 'secret-note-bundles-'));
-exportApp({ platforms: ['android', 'ios'], folder, flags: process.arch === 'x64' ? [] : ['--no-bytecode'] });
-rmSync(folder, { recursive: true });
+// The phone bundles catch imports that only the web accepts.
+console.log('Exporting the Android and iOS bundles.');
+exportPhoneBundles();
 
 const tests = listFiles(['protocol', 'server', 'cli', 'e2e']).filter((file) => file.endsWith('.test.js'));
 runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...tests]);

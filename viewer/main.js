@@ -35,11 +35,11 @@ function open() {
     if (!location.hash) history.replaceState(null, '', location.href.replace(/%(25)?23/, '#'));
 }
 
-function takeNewFragment() {
+function takeNewFragment({ newURL }) {
     const { step, canRetry } = flow.getState();
     if (step === 'failed' && !canRetry) return open();
     if (step === 'failed') flow.retry();
-    flow.addShares(location.href);
+    flow.addShares(newURL);
 }
 
 addEventListener('hashchange', takeNewFragment);

@@ -5,8 +5,20 @@ import { useStyles } from '../theme_context';
 import AppText from './app_text';
 import IconButton from './icon_button';
 
-/** A screen with `onBack` covers the tab bar, and so keeps clear of the home bar itself. */
-export default function Screen({ title, onBack, action, footer, scrolls = true, gap = 16, children }) {
+/**
+ * A screen with `onBack` covers the tab bar, and so keeps clear of the home bar itself.
+ * One with `onlyText` takes the focus itself, or a keyboard could not scroll it.
+ */
+export default function Screen({
+    title,
+    onBack,
+    action,
+    footer,
+    scrolls = true,
+    onlyText = false,
+    gap = 16,
+    children,
+}) {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const { top, bottom, left, right } = useSafeAreaInsets();
@@ -29,6 +41,7 @@ export default function Screen({ title, onBack, action, footer, scrolls = true, 
                 </View>
                 {scrolls ? (
                     <ScrollView
+                        tabIndex={onlyText ? 0 : undefined}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.content, { gap }]}
                     >

@@ -32,7 +32,7 @@ const VAULTS = {
             const stored = await Keychain.setGenericPassword(name, key, {
                 ...keychainOptions(name, prompt),
                 accessible: Keychain.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-                securityLevel: Keychain.SECURITY_LEVEL?.SECURE_HARDWARE,
+                securityLevel: Keychain.SECURITY_LEVEL.SECURE_HARDWARE,
                 // Left to choose, the library may pick a storage that needs no authentication.
                 storage: Keychain.STORAGE_TYPE.AES_GCM,
             });

@@ -22,7 +22,7 @@ const POLICY = [
 
 console.error('Building the web app. This takes about a minute, and only after a change.');
 await writeIconSubset(ICON_SUBSET_FOLDER);
-exportApp({ platforms: ['web'], folder: FOLDER, env: { ICON_SUBSET_FOLDER } });
+exportApp({ platforms: ['web'], folder: FOLDER, env: { ICON_SUBSET_FOLDER, WEB_BASE_URL: '.' } });
 rmSync(join(FOLDER, 'metadata.json'));
 
 const files = readdirSync(FOLDER, { recursive: true }).map((name) => name.replaceAll('\\', '/'));

@@ -16,7 +16,7 @@ const LIBRARIES = [...Object.keys(manifest.dependencies), '@scure/base', 'zod'].
 export default function Licences({ navigation }) {
     const { t } = useTranslation();
     return (
-        <Screen title={t('settings.licences')} onBack={navigation.goBack}>
+        <Screen onlyText title={t('settings.licences')} onBack={navigation.goBack}>
             <Section title={t('read.product')}>
                 <AppText>{t('settings.own_licence')}</AppText>
             </Section>

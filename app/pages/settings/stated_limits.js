@@ -7,7 +7,7 @@ import Section from '../../components/section';
 export default function StatedLimits({ navigation }) {
     const { t } = useTranslation();
     return (
-        <Screen title={t('settings.limits')} onBack={navigation.goBack}>
+        <Screen onlyText title={t('settings.limits')} onBack={navigation.goBack}>
             {Object.entries(LIMIT_GROUPS).map(([title, limits]) => (
                 <Section key={title} title={t(title)}>
                     {limits.map((limit) => (

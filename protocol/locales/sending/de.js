@@ -38,7 +38,7 @@ export default {
         proxy_unreachable:
             'Proxy nicht erreichbar. Nichts wurde direkt gesendet. Prüfen Sie, ob der Proxy läuft.',
         proxy_unsupported:
-            'Proxy nicht erreichbar: Dieses Gerät oder dieser Build kann keinen Proxy nutzen. Nichts wurde gesendet.',
+            'Proxy nicht erreichbar: Dieses Gerät oder dieser Build kann für diesen Server keinen Proxy nutzen. Nichts wurde gesendet.',
         proxy_incomplete:
             'Proxy nicht erreichbar: Host oder Port in den Einstellungen fehlt oder ist falsch. Nichts wurde gesendet.',
         proxy_host: 'Geben Sie nur den Host ein, etwa 127.0.0.1. Der Port hat ein eigenes Feld.',

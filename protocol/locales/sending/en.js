@@ -33,7 +33,8 @@ export default {
         storage_unreadable:
             'The app’s settings cannot be read. Nothing was changed or sent. Allow storage, or update the app.',
         proxy_unreachable: 'Proxy unreachable. Nothing was sent directly. Check that the proxy is running.',
-        proxy_unsupported: 'Proxy unreachable: this device or build cannot use a proxy. Nothing was sent.',
+        proxy_unsupported:
+            'Proxy unreachable: this device or build cannot use a proxy for this server. Nothing was sent.',
         proxy_incomplete:
             'Proxy unreachable: its host or port is missing or wrong in Settings. Nothing was sent.',
         proxy_host: 'Enter only the host, such as 127.0.0.1. The port has its own field.',

@@ -36,7 +36,7 @@ export default {
         proxy_unreachable:
             'Proxy inaccesible. No se envió nada directamente. Comprueba que el proxy está en marcha.',
         proxy_unsupported:
-            'Proxy inaccesible: este dispositivo o esta versión no puede usar un proxy. No se envió nada.',
+            'Proxy inaccesible: este dispositivo o esta versión no puede usar un proxy con este servidor. No se envió nada.',
         proxy_incomplete:
             'Proxy inaccesible: su host o su puerto falta o está mal en Ajustes. No se envió nada.',
         proxy_host: 'Escribe solo el host, como 127.0.0.1. El puerto tiene su propio campo.',

@@ -40,7 +40,7 @@ export default {
         proxy_unreachable:
             'Proxy injoignable. Rien n’a été envoyé directement. Vérifiez que le proxy fonctionne.',
         proxy_unsupported:
-            'Proxy injoignable : cet appareil ou cette version ne peut pas utiliser de proxy. Rien n’a été envoyé.',
+            'Proxy injoignable : cet appareil ou cette version ne peut pas utiliser de proxy pour ce serveur. Rien n’a été envoyé.',
         proxy_incomplete:
             'Proxy injoignable : son hôte ou son port manque ou est faux dans les réglages. Rien n’a été envoyé.',
         proxy_host: 'Saisissez seulement l’hôte, par exemple 127.0.0.1. Le port a son propre champ.',

@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, Share } from 'react-native';
+import {
+    finishNote,
+    press,
+    see,
+    startApp,
+    startNote,
+    storedText,
+    turnOn,
+    type,
+} from '../../testing/drive_app';
+import { phone } from '../../testing/phone';
+
+test('a phone with no server asks for one, and keeps the draft meanwhile', async () => {
+    await startApp({ serverUrl: '' });
+    await startNote('the secret');
+    await see('Choose a server first');
+    await press('Create');
+    await see('Enter the address of a note server first');
+    await type('Server URL', ' Notes.Example.org/ ');
+    expect(await finishNote()).toMatch(/^https:\/\/notes\.example\.org\/n\//);
+});
+
+test('offline, the draft stays in memory only; a slow Create shows a wait and makes one note', async () => {
+    phone.server.switches.offline = true;
+    await startApp();
+    await startNote('the secret');
+    await press('Create');
+    await see('No connection. Check your network');
+    expect(await storedText()).not.toContain('the secret');
+
+    Object.assign(phone.server.switches, { offline: false, delayMs: 200 });
+    const create = screen.getByRole('button', { name: 'Create' });
+    act(() => {
+        fireEvent.press(create);
+        fireEvent.press(create);
+    });
+    expect(screen.getByLabelText('Encrypting and sending…')).toBeOnTheScreen();
+    await screen.findByTestId('link');
+    expect(phone.server.requests).toHaveLength(1);
+});
+
+test('leaving Share asks first, until the link has gone through the share sheet', async () => {
+    const sheet = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: Share.dismissedAction });
+    await startApp();
+    await startNote('the secret');
+    await press('Create');
+    await press('Share…');
+    await press('Done');
+    await see('Leave without sharing?');
+    await press('Stay');
+
+    sheet.mockResolvedValueOnce({ action: Share.sharedAction });
+    await press('Share…');
+    expect(sheet).toHaveBeenLastCalledWith({ message: screen.getByTestId('link').props.children });
+    await press('Done');
+    expect(await screen.findByTestId('note-card')).toHaveTextContent(/0\/1Active/);
+});
+
+test('the system’s picker sets the opening time', async () => {
+    const chosen = new Date(Date.now() + 3 * 3_600_000);
+    await startApp();
+    await startNote('later');
+    await turnOn('Scheduled opening');
+    if (Platform.OS === 'android') {
+        jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) =>
+            onValueChange({}, chosen),
+        );
+        await press(/^Opens at/);
+    } else {
+        act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, chosen));
+    }
+    await finishNote();
+    expect(JSON.parse(phone.server.requests.at(-1).body).openAt).toBe(chosen.toISOString());
+});
+
+test('when the record cannot be stored, the link is still shown and the failure told', async () => {
+    await startApp();
+    await startNote('the secret');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+    await press('Create');
+    await see('could not store the change');
+    expect((await screen.findByTestId('link')).props.children).toMatch(/#/);
+});
+
+test('the app follows the phone’s language, and then the setting', async () => {
+    phone.language = 'ru-RU';
+    await startApp({ defaultMaxViews: 21 });
+    await press('Настройки', 'tab');
+    await see('Уничтожается после 21 просмотра.');
+    await press('Deutsch', 'radio');
+    await press('SOCKS5', 'radio');
+    expect(await screen.findByText(/Stream-Isolierung/)).toBeOnTheScreen();
+});

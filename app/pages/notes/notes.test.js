@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { burnNote, refreshAllNotes } from '../../state/note_actions';
+import { addRecord, findRecord } from '../../state/notes_store';
+import {
+    SERVER,
+    finishNote,
+    openDetail,
+    press,
+    see,
+    sendFromElsewhere,
+    startApp,
+    startNote,
+} from '../../testing/drive_app';
+import { fetchFromServer, phone } from '../../testing/phone';
+
+afterEach(() => (globalThis.fetch = fetchFromServer));
+
+async function addNotes(count, server = SERVER) {
+    const records = [];
+    while (records.length < count) records.push((await sendFromElsewhere({}, server)).record);
+    await Promise.all(records.map(addRecord));
+    return records;
+}
+
+test('pulling down refreshes, and says when that fails; a burn gives a haptic', async () => {
+    await startApp();
+    await startNote('x');
+    await finishNote();
+    phone.server.switches.offline = true;
+    await act(async () => fireEvent(screen.getByTestId('notes'), 'refresh'));
+    await see('No connection');
+
+    phone.server.switches.offline = false;
+    await openDetail();
+    await press('Burn now');
+    await press('Burn');
+    await see('Burned by you');
+    expect(phone.haptics).toEqual(['warning']);
+});
+
+test('a refresh asks six at a time, skips finished notes, and gives up on a dead server only', async () => {
+    const [finished] = await addNotes(30);
+    await addNotes(30, 'https://dead.example');
+    await burnNote(finished);
+
+    const asked = [];
+    let [underWay, most] = [0, 0];
+    phone.server.switches.delayMs = 2;
+    globalThis.fetch = async (url, request) => {
+        asked.push(url);
+        if (url.includes('dead')) throw new Error('Network request failed');
+        most = Math.max(most, ++underWay);
+        return fetchFromServer(url, request).finally(() => underWay--);
+    };
+    await expect(refreshAllNotes()).rejects.toMatchObject({ code: 'no_connection' });
+
+    const askedOf = (server) => asked.filter((url) => url.includes(server)).length;
+    expect([most, askedOf(SERVER), askedOf(finished.id)]).toEqual([6, 29, 0]);
+    expect(askedOf('dead')).toBeLessThanOrEqual(6);
+});
+
+test('a slow refresh does not undo a burn', async () => {
+    const [record] = await addNotes(1);
+    globalThis.fetch = async (url, request) => {
+        globalThis.fetch = fetchFromServer;
+        const stale = await fetchFromServer(url, request);
+        await burnNote(record);
+        return stale;
+    };
+    await refreshAllNotes();
+    expect(findRecord(record.id).status).toBe('burned');
+});
+
+test('a record from a newer version is reported and left untouched', async () => {
+    await AsyncStorage.setItem('note:future', '{"formatVersion":2}');
+    await startApp();
+    await see('Records that this version cannot read: 1');
+    expect(await AsyncStorage.getItem('note:future')).toBe('{"formatVersion":2}');
+});

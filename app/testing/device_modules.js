@@ -1,0 +1,98 @@
+// Stand-ins for the phone's native modules. Everything above them is the app's real code.
+const mockDevice = require('./phone');
+
+const mockPhone = mockDevice.phone;
+
+// A phone has no global crypto, and a test must not hide a use of it.
+delete globalThis.crypto;
+globalThis.fetch = mockDevice.fetchFromServer;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-quick-crypto', () => require('../../node_modules/react-native-quick-crypto/jest'));
+jest.mock('expo-crypto', () => ({
+    getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: () => null,
+    DateTimePickerAndroid: { open: () => {} },
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true] }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: mockPhone.language }] }));
+
+jest.mock('expo', () => ({
+    ...jest.requireActual('expo'),
+    requireOptionalNativeModule: (name) => (name === 'SocksProxy' ? mockPhone.socks : null),
+}));
+
+jest.mock('expo-network', () => {
+    const state = () => ({ isConnected: !mockPhone.server.switches.offline });
+    return { useNetworkState: state, getNetworkStateAsync: async () => state() };
+});
+
+jest.mock('expo-clipboard', () => ({
+    getStringAsync: async () => mockPhone.clipboard,
+    setStringAsync: async (text) => Boolean((mockPhone.clipboard = text)),
+}));
+
+jest.mock('expo-haptics', () => ({
+    NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+    notificationAsync: async (type) => mockPhone.haptics.push(type),
+}));
+
+jest.mock('expo-screen-capture', () => {
+    const { useEffect } = require('react');
+    return {
+        usePreventScreenCapture: () =>
+            useEffect(() => {
+                mockPhone.captureBlocks += 1;
+                return () => (mockPhone.captureBlocks -= 1);
+            }, []),
+    };
+});
+
+jest.mock('expo-camera', () => ({
+    CameraView: require('react-native').View,
+    useCameraPermissions() {
+        const permission = { granted: mockPhone.cameraAllowed, canAskAgain: false };
+        return [permission, async () => permission];
+    },
+}));
+
+jest.mock('expo-local-authentication', () => ({
+    SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 },
+    getEnrolledLevelAsync: async () => ({ none: 0, pin: 1, biometric: 3 })[mockPhone.lock],
+}));
+
+jest.mock('expo-secure-store', () => {
+    function guarded({ requireAuthentication }, useKeys) {
+        if (mockPhone.lock !== 'biometric') return Promise.reject(new Error('No biometrics are enrolled'));
+        return requireAuthentication ? mockDevice.behindPrompt(useKeys) : useKeys(mockPhone.hardwareKeys);
+    }
+    return {
+        canUseBiometricAuthentication: () => mockPhone.lock === 'biometric',
+        setItemAsync: (name, key, options) => guarded(options, (keys) => void keys.set(name, key)),
+        getItemAsync: (name, options) => guarded(options, (keys) => keys.get(name) ?? null),
+        deleteItemAsync: async (name) => mockPhone.hardwareKeys.delete(name),
+    };
+});
+
+jest.mock('react-native-keychain', () => {
+    const guarded = ({ accessControl }, useKeys) =>
+        accessControl === 'BiometryAnyOrDevicePasscode'
+            ? mockDevice.behindPrompt(useKeys)
+            : useKeys(mockPhone.hardwareKeys);
+    return {
+        ...jest.requireActual('../../node_modules/react-native-keychain/src/enums'),
+        setGenericPassword: (_, password, options) =>
+            guarded(options, (keys) => keys.set(options.service, { password })),
+        getGenericPassword: (options) => guarded(options, (keys) => keys.get(options.service) ?? false),
+        resetGenericPassword: async ({ service }) => mockPhone.hardwareKeys.delete(service),
+    };
+});

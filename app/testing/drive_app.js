@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createApiClient } from '../../protocol/api_client.js';
+import { sendNote } from '../../protocol/send_flow.js';
+import { crypto } from '../device/crypto';
+import Root from '../root';
+import { useDraftStore } from '../state/draft_store';
+import { useHandoff } from '../state/handoff_store';
+import { useNotes } from '../state/notes_store';
+import { useSettings } from '../state/settings_store';
+import { useToast } from '../state/toast_store';
+import { writeEntry } from '../storage';
+import { phone, resetPhone } from './phone';
+
+export const SERVER = 'https://notes.example';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const appStateListeners = new Set();
+
+export const setAppState = (state) =>
+    act(async () => {
+        AppState.currentState = state;
+        [...appStateListeners].forEach((listener) => listener(state));
+    });
+
+/** What closing the app loses. */
+export function forgetMemory() {
+    for (const store of [useDraftStore, useHandoff, useNotes, useSettings, useToast])
+        store.setState(store.getInitialState(), true);
+}
+
+beforeEach(async () => {
+    resetPhone();
+    forgetMemory();
+    await AsyncStorage.clear();
+    AppState.currentState = 'active';
+    AppState.addEventListener = (_, listener) => {
+        appStateListeners.add(listener);
+        return { remove: () => appStateListeners.delete(listener) };
+    };
+});
+
+export async function startApp(settings = {}) {
+    await writeEntry('settings', { serverUrl: SERVER, ...settings });
+    render(<Root />);
+    await screen.findAllByRole('tab');
+}
+
+export const see = async (text) => (await screen.findAllByText(text, { exact: false }))[0];
+
+export async function press(name, role = 'button') {
+    const target = await screen.findByRole(role, { name });
+    await act(async () => fireEvent.press(target));
+}
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const turnOn = async (label) => fireEvent(await screen.findByLabelText(label), 'valueChange', true);
+export const shownNote = async () => (await screen.findByTestId('note')).props.children;
+export const storedText = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+export const until = (check) => waitFor(check);
+
+export async function scan(data) {
+    const camera = await screen.findByTestId('camera');
+    await act(async () => fireEvent(camera, 'barcodeScanned', { data }));
+}
+
+export async function startNote(text, kind) {
+    await press('New', 'tab');
+    if (kind) await press(kind, 'tab');
+    await type('Note', text);
+}
+
+/** Presses Create, copies the link and goes back to Notes. */
+export async function finishNote() {
+    await press('Create');
+    await press('Copy');
+    await press('Done');
+    await screen.findAllByTestId('note-card');
+    return phone.clipboard;
+}
+
+export async function openDetail() {
+    const [card] = await screen.findAllByTestId('note-card');
+    await act(async () => fireEvent.press(card));
+}
+
+export async function openLink(text) {
+    await press('Open', 'tab');
+    await type('Link', text);
+    await press('Open');
+}
+
+/** A note from somebody else's device. */
+export function sendFromElsewhere(draft, server = SERVER) {
+    const api = createApiClient({ server, transport: phone.server.transport, clock: Date });
+    return sendNote({ crypto, api, clock: Date }, { text: 'the secret', ...draft });
+}

@@ -1,0 +1,36 @@
+// The state of the pretend phone behind the device modules. Tests set it up and look at it.
+import { createFakeServer } from '../../server/testing/fake_server.js';
+
+export const phone = {};
+
+export function resetPhone() {
+    Object.assign(phone, {
+        server: createFakeServer(),
+        language: 'en-US',
+        clipboard: '',
+        haptics: [],
+        captureBlocks: 0,
+        cameraAllowed: true,
+        // 'biometric', 'pin' or 'none'
+        lock: 'biometric',
+        passesPrompt: true,
+        prompts: 0,
+        hardwareKeys: new Map(),
+        // Null in a build without the native module.
+        socks: { request: jest.fn(), isOrbotInstalled: async () => true },
+    });
+}
+
+/** Like the hardware, gives or takes a key only after a prompt that was passed. */
+export async function behindPrompt(useKeys) {
+    phone.prompts += 1;
+    if (!phone.passesPrompt) throw Object.assign(new Error('Cancelled'), { code: 'E_AUTH_CANCELED' });
+    return useKeys(phone.hardwareKeys);
+}
+
+export async function fetchFromServer(url, request) {
+    const { status, headers, body } = await phone.server.transport({ url, ...request });
+    return { status, headers: new Map(Object.entries(headers)), text: async () => body };
+}
+
+resetPhone();
