@@ -17,10 +17,10 @@ import {
     seeAlert,
     startNote,
 } from './testing/actions.js';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 
 const MINUTE = 60_000;
-const stage = useStage();
+const stage = setUpStage();
 
 async function sendFromApp(fillIn) {
     const app = await stage.openApp();

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 import { tourApp, tourViewer } from './testing/tour.js';
 
-const stage = useStage();
+const stage = setUpStage();
 
 async function findViolations(page) {
     await page.evaluate(`globalThis.axe || (() => { ${axe.source} })(), null`);

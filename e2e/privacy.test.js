@@ -16,9 +16,9 @@ import {
     startNote,
 } from './testing/actions.js';
 import { startRelay } from './testing/relay.js';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 
-const stage = useStage();
+const stage = setUpStage();
 
 const spellings = (bytes) =>
     ['latin1', 'hex', 'base64', 'base64url'].map((encoding) => bytes.toString(encoding).replace(/=+$/, ''));

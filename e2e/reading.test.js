@@ -16,9 +16,9 @@ import {
 } from './testing/actions.js';
 import { READERS } from './testing/readers.js';
 import { startRelay } from './testing/relay.js';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 
-const stage = useStage({ args: ['--host-resolver-rules=MAP notes.lan 127.0.0.1'] });
+const stage = setUpStage({ args: ['--host-resolver-rules=MAP notes.lan 127.0.0.1'] });
 const seeReveal = (page) => control(page, 'button', 'Reveal').waitFor();
 
 for (const [where, startReader] of Object.entries(READERS)) {

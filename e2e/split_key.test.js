@@ -17,10 +17,10 @@ import {
     startNote,
 } from './testing/actions.js';
 import { READERS } from './testing/readers.js';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 
 const THREE_OF_FIVE = { type: 'split', threshold: 3, total: 5 };
-const stage = useStage();
+const stage = setUpStage();
 
 async function composeThreeOfFive(options) {
     const app = await stage.openApp(options);

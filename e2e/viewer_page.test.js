@@ -6,9 +6,9 @@ import { expectedAnswers } from '../protocol/testing/read_vectors.js';
 import { vectors } from '../protocol/testing/vectors.js';
 import { inRoot } from '../scripts/workspace.js';
 import { press, reveal, see } from './testing/actions.js';
-import { useStage } from './testing/stage.js';
+import { setUpStage } from './testing/stage.js';
 
-const stage = useStage();
+const stage = setUpStage();
 
 test('the test vectors pass in Chromium', async () => {
     const entryPoints = [inRoot('protocol/testing/read_vectors.js')];
@@ -40,6 +40,15 @@ test('three requests make the note readable, and nothing is stored', async () =>
     assert.equal(await page.evaluate(() => sessionStorage.length), 0);
 
     await page.reload();
+    assert.equal(await reveal(page), 'the secret');
+});
+
+test('entering the same link again in the same tab looks the note up again', async () => {
+    const { link } = await stage.send({ openAt: Date.now() + 600_000 });
+    const page = await stage.visit(link);
+    await see(page, 'does not exist');
+    stage.server.clock.advance(600_000);
+    await page.goto(link);
     assert.equal(await reveal(page), 'the secret');
 });
 

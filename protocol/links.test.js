@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { chooseNote } from './choose_note.js';
 import { findLinks, findShares, formatKeyLink, formatShareLink } from './links.js';
 import { NoteError } from './note_error.js';

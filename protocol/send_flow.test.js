@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createDecipheriv, hkdfSync } from 'node:crypto';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { compartmentRoom, openBlob, sealFourSlots } from './blob.js';
 import { randomBytes } from './primitives.js';
 import { createWorld } from './testing/fake_world.js';

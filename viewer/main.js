@@ -18,7 +18,7 @@ const platform = {
     },
 };
 
-let flow, stopPooling;
+let flow, stopPooling, openedAddress;
 
 function close() {
     flow?.close();
@@ -27,7 +27,8 @@ function close() {
 
 function open() {
     close();
-    flow = createReadFlow(platform, location.href);
+    openedAddress = location.href;
+    flow = createReadFlow(platform, openedAddress);
     flow.subscribe(createRenderer(flow));
     stopPooling = poolSharesAcrossTabs(flow);
     flow.start();
@@ -35,14 +36,20 @@ function open() {
     if (!location.hash) history.replaceState(null, '', location.href.replace(/%(25)?23/, '#'));
 }
 
-function takeNewFragment({ newURL }) {
+function hasEnded() {
     const { step, canRetry } = flow.getState();
-    if (step === 'failed' && !canRetry) return open();
-    if (step === 'failed') flow.retry();
+    return step === 'hidden' || step === 'gone' || (step === 'failed' && !canRetry);
+}
+
+function takeNewFragment({ newURL }) {
+    if (hasEnded()) return open();
+    if (flow.getState().step === 'failed') flow.retry();
     flow.addShares(newURL);
 }
 
 addEventListener('hashchange', takeNewFragment);
+// Entering the very same link again neither loads the page nor changes the fragment.
+addEventListener('popstate', () => location.href === openedAddress && hasEnded() && open());
 addEventListener('beforeunload', (event) => isLastSight(flow.getState()) && event.preventDefault());
 // Back can restore a page whole, so the text goes before the page is put away.
 addEventListener('pagehide', close);

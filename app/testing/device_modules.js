@@ -71,9 +71,9 @@ jest.mock('expo-local-authentication', () => ({
 }));
 
 jest.mock('expo-secure-store', () => {
-    function guarded({ requireAuthentication }, useKeys) {
+    function guarded({ requireAuthentication }, withKeys) {
         if (mockPhone.lock !== 'biometric') return Promise.reject(new Error('No biometrics are enrolled'));
-        return requireAuthentication ? mockDevice.behindPrompt(useKeys) : useKeys(mockPhone.hardwareKeys);
+        return requireAuthentication ? mockDevice.behindPrompt(withKeys) : withKeys(mockPhone.hardwareKeys);
     }
     return {
         canUseBiometricAuthentication: () => mockPhone.lock === 'biometric',
@@ -84,10 +84,10 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('react-native-keychain', () => {
-    const guarded = ({ accessControl }, useKeys) =>
+    const guarded = ({ accessControl }, withKeys) =>
         accessControl === 'BiometryAnyOrDevicePasscode'
-            ? mockDevice.behindPrompt(useKeys)
-            : useKeys(mockPhone.hardwareKeys);
+            ? mockDevice.behindPrompt(withKeys)
+            : withKeys(mockPhone.hardwareKeys);
     return {
         ...jest.requireActual('../../node_modules/react-native-keychain/src/enums'),
         setGenericPassword: (_, password, options) =>

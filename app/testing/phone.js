@@ -22,10 +22,10 @@ export function resetPhone() {
 }
 
 /** Like the hardware, gives or takes a key only after a prompt that was passed. */
-export async function behindPrompt(useKeys) {
+export async function behindPrompt(withKeys) {
     phone.prompts += 1;
     if (!phone.passesPrompt) throw Object.assign(new Error('Cancelled'), { code: 'E_AUTH_CANCELED' });
-    return useKeys(phone.hardwareKeys);
+    return withKeys(phone.hardwareKeys);
 }
 
 export async function fetchFromServer(url, request) {

@@ -15,7 +15,7 @@ export const platformFor = (server) => ({
 });
 
 /** One Chromium for the file, and a new real server for each test. A page's uncaught error fails the test. */
-export function useStage(launchOptions) {
+export function setUpStage(launchOptions) {
     let browser, contexts, faults;
 
     const stage = {

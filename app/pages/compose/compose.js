@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { STATED_LIMITS } from '../../../protocol/stated_limits.js';
 import Hint from '../../components/hint';
 import IconTabs from '../../components/icon_tabs';
@@ -18,6 +19,8 @@ import DraftOptions from './draft_options';
 import NoteBody from './note_body';
 import OptionalPassphrase from './optional_passphrase';
 import SplitControls from './split_controls';
+
+const LIMITS = [...STATED_LIMITS, ...(Platform.OS === 'web' ? ['limits.viewer'] : [])];
 
 const lacksServer = () => !useSettings.getState().serverUrl.trim() && !defaultServer();
 
@@ -52,7 +55,7 @@ export default function Compose() {
                 </>
             )}
             <DraftOptions />
-            <LimitLines lines={STATED_LIMITS.map((key) => t(key))} />
+            <LimitLines lines={LIMITS.map((key) => t(key))} />
         </Screen>
     );
 }
