@@ -57,6 +57,7 @@ section {
 h1 {
     font-size: 1.375rem;
     line-height: 1.25;
+    text-wrap: balance;
 }
 h2,
 label {

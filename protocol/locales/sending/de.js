@@ -1,7 +1,8 @@
 // Model-translated from en.js.
 export default {
     limits: {
-        open_immediately: 'Ein Mail-Scanner, der Skripte ausführt, kann den ersten Abruf verbrauchen.',
+        open_immediately:
+            'Mit „Sofort öffnen“ kann ein Mail-Scanner, der Skripte ausführt, den ersten Abruf verbrauchen.',
         receipt: 'Die Zahl der Abrufe sehen Sie immer. Nur die Lesezeit braucht eine Bestätigung.',
         guessing: 'Wer den Link hat, kann langsam raten und den echten Leser warten lassen.',
         offline_guessing: 'Wer den Link und die Datenbank des Servers hat, kann schnell raten.',

@@ -1,6 +1,7 @@
 export default {
     limits: {
-        open_immediately: 'A mail scanner that runs scripts can use up the first view.',
+        open_immediately:
+            'With Open immediately, a mail scanner that runs scripts can use up the first view.',
         receipt: 'You always see the number of views. Only the time of reading needs a receipt.',
         guessing: 'Someone with the link can guess slowly, and keep the real reader waiting.',
         offline_guessing: 'Someone with both the link and the server’s database can guess quickly.',

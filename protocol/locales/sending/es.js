@@ -1,7 +1,8 @@
 // Model-translated from en.js.
 export default {
     limits: {
-        open_immediately: 'Un escáner de correo que ejecute scripts puede gastar la primera lectura.',
+        open_immediately:
+            'Con «Abrir de inmediato», un escáner de correo que ejecute scripts puede gastar la primera lectura.',
         receipt: 'Siempre ves el número de lecturas. Solo la hora de lectura requiere confirmación.',
         guessing: 'Quien tenga el enlace puede probar contraseñas despacio y hacer esperar al lector real.',
         offline_guessing: 'Quien tenga el enlace y la base de datos del servidor puede probarlas deprisa.',

@@ -2,7 +2,7 @@
 export default {
     limits: {
         open_immediately:
-            'Un analyseur de courriel qui exécute des scripts peut utiliser la première lecture.',
+            'Avec « Ouvrir aussitôt », un analyseur de courriel qui exécute des scripts peut utiliser la première lecture.',
         receipt: 'Vous voyez toujours le nombre de lectures. Seule l’heure de lecture demande un accusé.',
         guessing: 'Qui a le lien peut deviner lentement, et faire attendre le vrai lecteur.',
         offline_guessing: 'Qui a le lien et la base de données du serveur peut deviner vite.',
