@@ -6,8 +6,9 @@ const FIELDS = [...SMALL_FIELDS, 'ciphertext'];
 
 const selection = (fields) => fields.map((field) => `${columnOf(field)} AS "${field}"`).join(', ');
 
-const PEEK = `SELECT ${selection(SMALL_FIELDS)} FROM notes WHERE id = $1`;
-const LOCK = `${PEEK} FOR UPDATE`;
+// For a missing note this finds the next one, which is then dropped, so that both cases take the same time.
+const PEEK = `SELECT ${selection(SMALL_FIELDS)} FROM notes WHERE id >= $1 ORDER BY id LIMIT 1`;
+const LOCK = `SELECT ${selection(SMALL_FIELDS)} FROM notes WHERE id = $1 FOR UPDATE`;
 const LOCK_WITH_CIPHERTEXT = `SELECT ${selection(FIELDS)} FROM notes WHERE id = $1 FOR UPDATE`;
 const INSERT = `INSERT INTO notes (${FIELDS.map(columnOf)}) VALUES (${FIELDS.map((_, index) => `$${index + 1}`)})
     ON CONFLICT (id) DO NOTHING`;
@@ -15,8 +16,8 @@ const SWEEP = `DELETE FROM notes WHERE id IN
     (SELECT id FROM notes WHERE expires_at <= $1 LIMIT $2 FOR UPDATE SKIP LOCKED)`;
 
 async function selectNote(client, name, text, id) {
-    const [note = null] = (await client.query({ name, text, values: [id] })).rows;
-    return note;
+    const [note] = (await client.query({ name, text, values: [id] })).rows;
+    return note?.id === id ? note : null;
 }
 
 /** Reads without a lock and without the ciphertext, so the time taken tells nothing about the note. */

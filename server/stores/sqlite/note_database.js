@@ -28,6 +28,8 @@ export function openNoteDatabase(path, maxStorageBytes) {
 
     function runCommand(command) {
         const note = notes.find(command.id);
+        // Or the speed of a 404 would tell a missing note from a scheduled one.
+        if (!note && command.rule !== 'create') notes.findDecoy();
         const { reply, insert, update } = decide(note, command, hasRoomFor);
         if (insert) {
             if (note) remove(note);

@@ -30,6 +30,7 @@ export function openNoteTable(db) {
     const selectExpired = db
         .prepare(`SELECT ${COLUMNS}, row_number FROM notes WHERE expires_at <= ? LIMIT ?`)
         .raw();
+    const selectAny = db.prepare(`SELECT ${COLUMNS}, row_number FROM notes LIMIT 1`).raw();
     const insertRow = db.prepare(`INSERT INTO notes (${COLUMNS}) VALUES (${FIELDS.map(() => '?')})`);
     const deleteRow = db.prepare('DELETE FROM notes WHERE row_number = ?');
     const insertId = db.prepare('INSERT OR IGNORE INTO ids VALUES (?, ?)');
@@ -73,6 +74,8 @@ export function openNoteTable(db) {
             const row = select.get(prefixOf(id), id);
             return row ? new StoredNote(row) : null;
         },
+        /** Takes about as long as finding a note does, beyond what not finding one takes. */
+        findDecoy: () => selectAny.all().map((row) => new StoredNote(row)),
         findExpired: (now, limit) => selectExpired.all(now, limit).map((row) => new StoredNote(row)),
         insert(note) {
             const values = ROW_FIELDS.map((field) => toColumn(note[field]));
