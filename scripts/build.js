@@ -1,4 +1,4 @@
-// Writes dist/viewer.html and dist/web/, each only when its sources have changed.
+// Writes the viewer and the web app to dist/, each only when its sources have changed.
 import { mkdirSync } from 'node:fs';
 import { fingerprint, inRoot, listFiles, unlessDone } from './workspace.js';
 

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { build, transform } from 'esbuild';
 import subsetFont from 'subset-font';
 import { MESSAGES } from '../../protocol/locales/messages.js';
+import { viewerFileName } from '../../protocol/translate.js';
 import { inRoot } from '../workspace.js';
 import { writeCompressed } from './compress.js';
 
@@ -64,7 +65,7 @@ async function buildPage(language, style) {
     ].join('; ');
 
     await writeCompressed(
-        inRoot(language === 'en' ? 'dist/viewer.html' : `dist/viewer.${language}.html`),
+        inRoot('dist', viewerFileName(language)),
         read('viewer/page.html')
             .replace(/>\s+</g, '><')
             .replace('%LANGUAGE%', language)

@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 
+import { chooseLanguage, viewerFileName } from '../../protocol/translate.js';
 import { VIEWER_PATH } from './routable_url.js';
 import { httpDate } from './wire_reply.js';
 
@@ -24,6 +25,12 @@ async function readPolicy(file) {
     return policy ? `${policy.replace(/&#39;|&#x27;/g, "'")}; frame-ancestors 'none'` : null;
 }
 
+// Browsers list their languages in the order of preference.
+function chooseViewer({ headers }) {
+    const tags = (headers['accept-language'] ?? '').split(',').map((entry) => entry.split(';')[0].trim());
+    return viewerFileName(chooseLanguage(tags));
+}
+
 /** The viewer at /n/…, and the web app at /. */
 export async function pages(http, { distFolder, clock }) {
     const viewerFolder = resolve(distFolder);
@@ -42,11 +49,16 @@ export async function pages(http, { distFolder, clock }) {
         lastModified: false,
     });
     http.addHook('onRequest', async (request, response) => {
-        response.headers({ ...PRIVACY_HEADERS, date: httpDate(clock.now()), vary: 'accept-encoding' });
+        response.headers({
+            ...PRIVACY_HEADERS,
+            date: httpDate(clock.now()),
+            vary: 'accept-encoding, accept-language',
+        });
     });
 
     // no-store also keeps a page that shows a note out of the browser's back-and-forward cache.
-    const page = (folder, name) => async (request, response) => {
+    const page = (folder, chooseName) => async (request, response) => {
+        const name = chooseName(request);
         const policy = await readPolicy(join(folder, name));
         response.header('cache-control', 'no-store');
         if (!policy) return response.code(503).send(NOT_BUILT);
@@ -60,8 +72,8 @@ export async function pages(http, { distFolder, clock }) {
         response.header('cache-control', lifetime).sendFile(`/${name}`, appFolder);
     }
 
-    const appPage = page(appFolder, 'index.html');
-    http.route({ method: METHODS, url: VIEWER_PATH, handler: page(viewerFolder, 'viewer.html') });
+    const appPage = page(appFolder, () => 'index.html');
+    http.route({ method: METHODS, url: VIEWER_PATH, handler: page(viewerFolder, chooseViewer) });
     http.route({ method: METHODS, url: '/', handler: appPage });
     http.route({ method: METHODS, url: '/index.html', handler: appPage });
     http.route({ method: METHODS, url: '/*', handler: asset });
