@@ -153,6 +153,17 @@ test('viewer: shares put in the address bar one after another add up, and a spar
     assert.equal(await page.locator('#note').textContent(), 'the secret');
 });
 
+test('viewer: another note’s link in the address bar asks before the gathered shares are lost', async () => {
+    const { links } = await stage.send(THREE_OF_FIVE);
+    const page = await stage.visit(links[0]);
+    await addShares(page, links[1]);
+    await see(page, '1 more share is needed');
+    page.on('dialog', (dialog) => dialog.dismiss());
+    await page.evaluate((link) => location.assign(link), (await stage.send(THREE_OF_FIVE)).link);
+    await addShares(page, links[2]);
+    assert.equal(await reveal(page), 'the secret');
+});
+
 test('viewer: tabs pool their shares in memory, and none reveals unasked', async () => {
     const { links, viewsUsed } = await stage.send({ ...THREE_OF_FIVE, openImmediately: true });
     const person = await stage.newPerson();

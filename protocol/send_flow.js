@@ -34,6 +34,7 @@ export async function sendNote({ crypto, api, clock }, fields) {
             label: draft.label.trim() || null,
             maxViews,
             viewsUsed: 0,
+            viewsUnconfirmed: false,
             expiresAt: created.expiresAt,
             openAt: created.openAt,
             receipt,

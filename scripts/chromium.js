@@ -7,7 +7,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 
 const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
 
-export const findChromium = () =>
+const findChromium = () =>
     [process.env.CHROMIUM_PATH, ...NAMES.flatMap(onPath), chromium.executablePath()].find(
         (path) => path && existsSync(path),
     );

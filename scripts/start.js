@@ -2,5 +2,5 @@ import { ensureInstalled } from './install.js';
 
 await ensureInstalled();
 await import('./build.js');
-const { serve } = await import('../server/serve.js');
-await serve(process.env);
+process.argv.splice(2, 0, 'serve');
+await import('../cli/secret_note.js');

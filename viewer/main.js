@@ -2,7 +2,7 @@ import { createApiClient } from '../protocol/api_client.js';
 import { createFetchTransport } from '../protocol/fetch_transport.js';
 import { NoteError } from '../protocol/note_error.js';
 import { createReadFlow } from '../protocol/read_flow.js';
-import { isLastSight } from '../protocol/read_wording.js';
+import { holdsGatheredShares, isLastSight } from '../protocol/read_wording.js';
 
 import { createRenderer } from './render.js';
 import { poolSharesAcrossTabs } from './tab_pool.js';
@@ -50,7 +50,9 @@ function takeNewFragment({ newURL }) {
 addEventListener('hashchange', takeNewFragment);
 // Entering the very same link again neither loads the page nor changes the fragment.
 addEventListener('popstate', () => location.href === openedAddress && hasEnded() && open());
-addEventListener('beforeunload', (event) => isLastSight(flow.getState()) && event.preventDefault());
+addEventListener('beforeunload', (event) => {
+    if (isLastSight(flow.getState()) || holdsGatheredShares(flow.getState())) event.preventDefault();
+});
 // Back can restore a page whole, so the text goes before the page is put away.
 addEventListener('pagehide', close);
 addEventListener('pageshow', (event) => event.persisted && open());

@@ -28,7 +28,7 @@ export async function loadSettings() {
     useSettings.setState((settings) => (settings.loaded ? settings : { ...stored, loaded: true }));
 }
 
-export function changeSettings(changes) {
+function changeSettings(changes) {
     useSettings.setState(changes);
     const { loaded, ...settings } = useSettings.getState();
     return writeEntry(KEY, settings).catch(reportStorageFailure);

@@ -11,7 +11,7 @@ const HOUR = 60 * MINUTE;
 
 export const inParallel = (count, call) =>
     Promise.all(Array.from({ length: count }, (_, index) => call(index)));
-export const wrongPassphraseFor = (note) => `${note.keyProof}.${randomSecret()}`;
+const wrongPassphraseFor = (note) => `${note.keyProof}.${randomSecret()}`;
 
 function assertRefused(reply, status, error) {
     assert.deepEqual({ status: reply.status, body: reply.json }, { status, body: { error } });

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { describeReadState, isLastSight } from '../../../protocol/read_wording.js';
+import { describeReadState, holdsGatheredShares, isLastSight } from '../../../protocol/read_wording.js';
 import AppText from '../../components/app_text';
 import Emblem from '../../components/emblem';
 import Hint from '../../components/hint';
@@ -31,9 +31,9 @@ const STEPS_WITH_OWN_FOCUS = ['passphrase', 'revealed'];
 
 function findLeaveWarning(t, state) {
     if (isLastSight(state)) return { title: t('viewer.leave_title'), message: t('viewer.leave_message') };
-    const holdsOthersShares =
-        state.shares?.links.length > 1 && !['revealed', 'hidden', 'gone'].includes(state.step);
-    return holdsOthersShares ? { title: t('viewer.leave_title'), message: t('viewer.leave_shares') } : null;
+    return holdsGatheredShares(state)
+        ? { title: t('viewer.leave_title'), message: t('viewer.leave_shares') }
+        : null;
 }
 
 export default function Viewer({ navigation }) {
