@@ -7,7 +7,7 @@ export const chooseLanguage = (tags) =>
     tags.map((tag) => tag.toLowerCase().split('-')[0]).find((code) => Object.hasOwn(LANGUAGES, code)) ?? 'en';
 
 /** The built viewer for a language, in dist/. */
-export const viewerFileName = (language) => (language === 'en' ? 'viewer.html' : `viewer.${language}.html`);
+export const viewerFileName = (language) => `viewer${language === 'en' ? '' : `.${language}`}.html`;
 
 export function createTranslator(language, messages) {
     return (key, values = {}) => {

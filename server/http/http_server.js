@@ -86,6 +86,8 @@ export function createHttpServer({ settings, store, clock, distFolder, timeouts 
                     Promise.resolve(handle(request))
                         .catch(refusalFor)
                         .then((reply) => send(response, reply));
+                    // Held until the commit, a large body would be copied by each garbage collection.
+                    request.body = undefined;
                 },
             });
         }
