@@ -4,7 +4,7 @@ import { openNoteDatabase } from './note_database.js';
 
 const TIDY_EVERY_MS = 250;
 // Beyond this a commit saves little more, and its senders would all wait, and then all return, at once.
-const COMMIT_BYTES = 512 * 1024;
+const COMMIT_BYTES = 1536 * 1024;
 
 function open() {
     try {

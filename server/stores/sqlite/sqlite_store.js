@@ -4,6 +4,11 @@ import { closeThread, startThread } from './start_thread.js';
 
 // Handing work over in small lots lets the database thread write while this one still parses requests.
 const LOT_SIZE = 16;
+// A larger ciphertext is moved to the database thread instead of being copied.
+const COPIED_BYTES = 8192;
+
+const movableMemory = ({ upload }) =>
+    upload?.ciphertext.length > COPIED_BYTES ? upload.ciphertext.buffer : [];
 
 /** The event loop's side of the store. SQLite runs in a thread of its own, so a commit holds up no request. */
 export async function openStore({ path }, maxStorageBytes) {
@@ -23,7 +28,7 @@ export async function openStore({ path }, maxStorageBytes) {
 
     function send() {
         if (unsent.length === 0) return;
-        thread.postMessage(unsent);
+        thread.postMessage(unsent, unsent.flatMap(movableMemory));
         unsent = [];
     }
 
